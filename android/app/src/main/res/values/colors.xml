@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#0B5CAD</color>
+</resources>
