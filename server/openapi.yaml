@@ -1,0 +1,1105 @@
+# Generated from src/*/openapi.yaml by `npm run generate:api`. Edit those files.
+openapi: 3.0.3
+info:
+  title: Nearwell API
+  version: 1.0.0
+  description: >
+    `x-access` names who may call an operation: `public`, `user` (anyone signed in), `patient`, `clinician` or `admin`.
+
+    A patient reaches only their own record and a clinician only patients who share a care team; any other record is
+    404.
+
+    `x-audit` names the audit action recorded when a clinician calls the operation.
+servers:
+  - url: /api/v1
+security:
+  - bearerToken: []
+paths:
+  /auth/verify-invitation:
+    post:
+      operationId: verifyInvitation
+      summary: Checks an invitation without consuming it. 410 when it is expired, used or revoked.
+      x-access: public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - code
+                - temporaryPassword
+              additionalProperties: false
+              properties:
+                code:
+                  $ref: "#/components/schemas/Secret"
+                temporaryPassword:
+                  $ref: "#/components/schemas/Secret"
+                useCookie:
+                  $ref: "#/components/schemas/UseCookie"
+      responses:
+        "204":
+          description: The invitation is valid.
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/activate:
+    post:
+      operationId: activateAccount
+      summary: Consumes an invitation, sets the password and starts a login.
+      x-access: public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - code
+                - temporaryPassword
+                - newPassword
+                - termsAccepted
+              additionalProperties: false
+              properties:
+                code:
+                  $ref: "#/components/schemas/Secret"
+                temporaryPassword:
+                  $ref: "#/components/schemas/Secret"
+                newPassword:
+                  $ref: "#/components/schemas/Secret"
+                termsAccepted:
+                  type: boolean
+                useCookie:
+                  $ref: "#/components/schemas/UseCookie"
+      responses:
+        "200":
+          description: The login's tokens and user.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/sign-in:
+    post:
+      operationId: signIn
+      summary: Starts a login.
+      x-access: public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - email
+                - password
+              additionalProperties: false
+              properties:
+                email:
+                  $ref: "#/components/schemas/Email"
+                password:
+                  $ref: "#/components/schemas/Secret"
+                useCookie:
+                  $ref: "#/components/schemas/UseCookie"
+      responses:
+        "200":
+          description: The login's tokens and user.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/refresh:
+    post:
+      operationId: refreshSession
+      summary: Rotates the login's tokens.
+      x-access: public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              properties:
+                refreshToken:
+                  $ref: "#/components/schemas/Secret"
+                useCookie:
+                  $ref: "#/components/schemas/UseCookie"
+      responses:
+        "200":
+          description: The login's tokens and user.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      summary: Ends the login that the refresh token belongs to.
+      x-access: public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              properties:
+                refreshToken:
+                  $ref: "#/components/schemas/Secret"
+                useCookie:
+                  $ref: "#/components/schemas/UseCookie"
+      responses:
+        "204":
+          description: The login has ended.
+        default:
+          $ref: "#/components/responses/Error"
+  /health:
+    get:
+      operationId: getHealth
+      summary: Answers 200 when the database answers.
+      x-access: public
+      security: []
+      responses:
+        "200":
+          description: Healthy.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - status
+                properties:
+                  status:
+                    type: string
+                    enum:
+                      - ok
+        default:
+          $ref: "#/components/responses/Error"
+  /measure-types:
+    get:
+      operationId: listMeasureTypes
+      summary: The unit, range and precision of each measure type.
+      x-access: clinician
+      responses:
+        "200":
+          description: Every measure type.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/MeasureDefinition"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /patients/{patientId}/measure-assignments:
+    parameters:
+      - $ref: "#/components/parameters/PatientId"
+    post:
+      operationId: createMeasureAssignment
+      summary: Assigns a measure. Type custom requires label, unit, minValue and maxValue.
+      x-access: clinician
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - type
+                - frequency
+              additionalProperties: false
+              properties:
+                type:
+                  $ref: "#/components/schemas/MeasureType"
+                frequency:
+                  $ref: "#/components/schemas/Frequency"
+                label:
+                  $ref: "#/components/schemas/Name"
+                unit:
+                  type: string
+                  maxLength: 20
+                  pattern: \S
+                minValue:
+                  $ref: "#/components/schemas/MeasureValue"
+                maxValue:
+                  $ref: "#/components/schemas/MeasureValue"
+                lowAlert:
+                  $ref: "#/components/schemas/OptionalMeasureValue"
+                highAlert:
+                  $ref: "#/components/schemas/OptionalMeasureValue"
+                diastolicLowAlert:
+                  $ref: "#/components/schemas/OptionalMeasureValue"
+                diastolicHighAlert:
+                  $ref: "#/components/schemas/OptionalMeasureValue"
+      responses:
+        "201":
+          description: The assignment.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MeasureAssignment"
+        default:
+          $ref: "#/components/responses/Error"
+    get:
+      operationId: listMeasureAssignments
+      summary: Every assignment of the patient, active ones first, each with its latest readings.
+      x-access: user
+      x-audit: readings.viewed
+      responses:
+        "200":
+          description: The assignments.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/MeasureAssignment"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /measure-assignments/{assignmentId}:
+    patch:
+      operationId: updateMeasureAssignment
+      summary: Changes thresholds or frequency, or deactivates. Stored readings keep their flags.
+      x-access: clinician
+      parameters:
+        - name: assignmentId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              minProperties: 1
+              additionalProperties: false
+              properties:
+                active:
+                  type: boolean
+                frequency:
+                  $ref: "#/components/schemas/Frequency"
+                lowAlert:
+                  $ref: "#/components/schemas/OptionalMeasureValue"
+                highAlert:
+                  $ref: "#/components/schemas/OptionalMeasureValue"
+                diastolicLowAlert:
+                  $ref: "#/components/schemas/OptionalMeasureValue"
+                diastolicHighAlert:
+                  $ref: "#/components/schemas/OptionalMeasureValue"
+      responses:
+        "200":
+          description: The assignment.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MeasureAssignment"
+        default:
+          $ref: "#/components/responses/Error"
+  /patients/{patientId}/readings:
+    parameters:
+      - $ref: "#/components/parameters/PatientId"
+    post:
+      operationId: createReading
+      summary: Stores and flags a reading. `id` is the idempotency key; a replay answers 200 with the stored reading.
+      x-access: patient
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - id
+                - assignmentId
+                - value1
+                - takenAt
+              additionalProperties: false
+              properties:
+                id:
+                  $ref: "#/components/schemas/Id"
+                assignmentId:
+                  $ref: "#/components/schemas/Id"
+                value1:
+                  type: number
+                value2:
+                  type: number
+                  nullable: true
+                takenAt:
+                  $ref: "#/components/schemas/Instant"
+                note:
+                  $ref: "#/components/schemas/Note"
+                enteredOffline:
+                  type: boolean
+      responses:
+        "200":
+          description: The reading.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Reading"
+        "201":
+          description: The reading.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Reading"
+        default:
+          $ref: "#/components/responses/Error"
+    get:
+      operationId: listReadings
+      summary: The patient's readings, latest takenAt first, including those entered in error.
+      x-access: user
+      x-audit: readings.viewed
+      parameters:
+        - name: assignmentId
+          in: query
+          schema:
+            $ref: "#/components/schemas/Id"
+        - name: from
+          in: query
+          allowReserved: true
+          schema:
+            $ref: "#/components/schemas/Instant"
+        - name: to
+          in: query
+          allowReserved: true
+          schema:
+            $ref: "#/components/schemas/Instant"
+        - name: needsReview
+          in: query
+          description: Only unreviewed flags.
+          schema:
+            type: boolean
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of readings.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Reading"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /patients/{patientId}/reading-reviews:
+    post:
+      operationId: reviewReadings
+      summary: Marks exactly these readings as reviewed. The patient never receives the note.
+      x-access: clinician
+      parameters:
+        - $ref: "#/components/parameters/PatientId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - readingIds
+              additionalProperties: false
+              properties:
+                readingIds:
+                  type: array
+                  minItems: 1
+                  maxItems: 500
+                  items:
+                    $ref: "#/components/schemas/Id"
+                note:
+                  $ref: "#/components/schemas/Note"
+      responses:
+        "200":
+          description: A page of readings.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Reading"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /readings/{readingId}/mark-entered-in-error:
+    post:
+      operationId: markReadingInError
+      summary: Removes a reading from charts and due tasks. It stays in the history and its flag still needs review.
+      x-access: user
+      parameters:
+        - name: readingId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - reason
+              additionalProperties: false
+              properties:
+                reason:
+                  $ref: "#/components/schemas/Reason"
+      responses:
+        "200":
+          description: The reading.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Reading"
+        default:
+          $ref: "#/components/responses/Error"
+  /patients:
+    post:
+      operationId: invitePatient
+      summary: Creates a patient and emails their invitation.
+      x-access: clinician
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - displayName
+                - dob
+                - email
+                - patientIdentifier
+                - teamId
+              additionalProperties: false
+              properties:
+                displayName:
+                  $ref: "#/components/schemas/Name"
+                dob:
+                  $ref: "#/components/schemas/CalendarDate"
+                email:
+                  $ref: "#/components/schemas/Email"
+                patientIdentifier:
+                  type: string
+                  maxLength: 40
+                teamId:
+                  $ref: "#/components/schemas/Id"
+                phone:
+                  $ref: "#/components/schemas/Phone"
+      responses:
+        "201":
+          description: The patient and the only copy of their invitation.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/InvitedUser"
+        default:
+          $ref: "#/components/responses/Error"
+    get:
+      operationId: listPatients
+      summary: The patients of the clinician's teams, by name.
+      x-access: clinician
+      parameters:
+        - name: search
+          in: query
+          description: Parts of a name, digits of an identifier, or a date of birth as YYYY-MM-DD.
+          allowReserved: true
+          allowEmptyValue: true
+          schema:
+            type: string
+            maxLength: 200
+        - name: status
+          in: query
+          schema:
+            $ref: "#/components/schemas/UserStatus"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of patients.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/User"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /patients/{patientId}:
+    get:
+      operationId: getPatient
+      summary: A patient's details.
+      x-access: user
+      x-audit: details.viewed
+      parameters:
+        - $ref: "#/components/parameters/PatientId"
+      responses:
+        "200":
+          description: The patient.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/User"
+        default:
+          $ref: "#/components/responses/Error"
+  /users/current:
+    get:
+      operationId: getCurrentUser
+      summary: The signed-in user, with their teams and notification settings.
+      x-access: user
+      responses:
+        "200":
+          description: The user.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/User"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateCurrentUser
+      summary: Changes the signed-in user's own details.
+      x-access: user
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              minProperties: 1
+              additionalProperties: false
+              properties:
+                displayName:
+                  $ref: "#/components/schemas/Name"
+                phone:
+                  $ref: "#/components/schemas/Phone"
+                timeZone:
+                  type: string
+                  maxLength: 100
+                notifiesLetters:
+                  type: boolean
+                notifiesAppointments:
+                  type: boolean
+                notifiesReminders:
+                  type: boolean
+      responses:
+        "200":
+          description: The user.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/User"
+        default:
+          $ref: "#/components/responses/Error"
+  /users/{userId}/resend-invitation:
+    post:
+      operationId: resendInvitation
+      summary: Replaces the invitation of an invited or revoked user. Only an admin may do so for a clinician.
+      x-access: clinician
+      parameters:
+        - $ref: "#/components/parameters/UserId"
+      responses:
+        "200":
+          description: The user and the new invitation.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/InvitedUser"
+        default:
+          $ref: "#/components/responses/Error"
+  /users/{userId}/revoke:
+    post:
+      operationId: revokeUser
+      summary: Ends a user's access at once and keeps their record. Only an admin may revoke a clinician.
+      x-access: clinician
+      parameters:
+        - $ref: "#/components/parameters/UserId"
+      responses:
+        "200":
+          description: The user.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/User"
+        default:
+          $ref: "#/components/responses/Error"
+components:
+  securitySchemes:
+    bearerToken:
+      type: http
+      scheme: bearer
+  parameters:
+    PatientId:
+      name: patientId
+      in: path
+      required: true
+      schema:
+        $ref: "#/components/schemas/Id"
+    UserId:
+      name: userId
+      in: path
+      required: true
+      schema:
+        $ref: "#/components/schemas/Id"
+    Cursor:
+      name: cursor
+      in: query
+      schema:
+        type: string
+        maxLength: 2000
+    Limit:
+      name: limit
+      in: query
+      schema:
+        type: integer
+        minimum: 1
+        maximum: 500
+        default: 50
+  responses:
+    Error:
+      description: A refusal or a failure.
+      content:
+        application/json:
+          schema:
+            $ref: "#/components/schemas/Error"
+  schemas:
+    Error:
+      type: object
+      required:
+        - code
+        - message
+        - detail
+      additionalProperties: false
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+          description: For the app's user.
+        detail:
+          type: string
+          description: Technical.
+        fields:
+          type: object
+          additionalProperties:
+            type: string
+          description: Messages by body field path.
+    Id:
+      type: string
+      pattern: ^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$
+    Instant:
+      type: string
+      format: date-time
+      pattern: ^[12]\d{3}-\d\d-\d\dT\d\d:\d\d:[0-5]\d(\.\d+)?(Z|[+-]\d\d:\d\d)$
+    OptionalInstant:
+      type: string
+      format: date-time
+      nullable: true
+    CalendarDate:
+      type: string
+      format: date
+    Name:
+      type: string
+      maxLength: 200
+      pattern: \S
+    Note:
+      type: string
+      maxLength: 1000
+      nullable: true
+    Reason:
+      type: string
+      maxLength: 1000
+      pattern: \S
+    NextCursor:
+      type: string
+      nullable: true
+    Secret:
+      type: string
+      maxLength: 200
+    UseCookie:
+      type: boolean
+      description: Carries the refresh token in an HttpOnly cookie instead of the body. For clinicians in a browser.
+    Session:
+      type: object
+      required:
+        - accessToken
+        - user
+      additionalProperties: false
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+        user:
+          $ref: "#/components/schemas/User"
+    MeasureType:
+      type: string
+      enum:
+        - bp
+        - weight
+        - pain
+        - spo2
+        - glucose
+        - temperature
+        - custom
+    Frequency:
+      type: string
+      enum:
+        - daily
+        - twice_daily
+        - weekly
+    Flag:
+      type: string
+      enum:
+        - none
+        - low
+        - high
+    MeasureValue:
+      type: number
+      minimum: -1000000
+      maximum: 1000000
+    OptionalMeasureValue:
+      type: number
+      nullable: true
+    MeasureDefinition:
+      type: object
+      required:
+        - type
+        - decimalPlaces
+      additionalProperties: false
+      properties:
+        type:
+          $ref: "#/components/schemas/MeasureType"
+        label:
+          type: string
+        unit:
+          type: string
+        minValue:
+          type: number
+        maxValue:
+          type: number
+        diastolicMinValue:
+          type: number
+        diastolicMaxValue:
+          type: number
+        decimalPlaces:
+          type: integer
+    MeasureAssignment:
+      type: object
+      required:
+        - id
+        - patientId
+        - type
+        - label
+        - unit
+        - minValue
+        - maxValue
+        - decimalPlaces
+        - frequency
+        - active
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        patientId:
+          $ref: "#/components/schemas/Id"
+        type:
+          $ref: "#/components/schemas/MeasureType"
+        label:
+          type: string
+        unit:
+          type: string
+        minValue:
+          type: number
+        maxValue:
+          type: number
+        diastolicMinValue:
+          $ref: "#/components/schemas/OptionalMeasureValue"
+        diastolicMaxValue:
+          $ref: "#/components/schemas/OptionalMeasureValue"
+        decimalPlaces:
+          type: integer
+        frequency:
+          $ref: "#/components/schemas/Frequency"
+        lowAlert:
+          $ref: "#/components/schemas/OptionalMeasureValue"
+        highAlert:
+          $ref: "#/components/schemas/OptionalMeasureValue"
+        diastolicLowAlert:
+          $ref: "#/components/schemas/OptionalMeasureValue"
+        diastolicHighAlert:
+          $ref: "#/components/schemas/OptionalMeasureValue"
+        active:
+          type: boolean
+        activatedAt:
+          $ref: "#/components/schemas/Instant"
+        createdAt:
+          $ref: "#/components/schemas/Instant"
+        unreviewedFlagCount:
+          type: integer
+          description: Only in the list.
+        recentReadings:
+          type: array
+          description: Only in the list. Up to 8, newest first, without those entered in error.
+          items:
+            $ref: "#/components/schemas/Reading"
+    Reading:
+      type: object
+      required:
+        - id
+        - patientId
+        - assignmentId
+        - value1
+        - value2
+        - takenAt
+        - note
+        - flag
+        - enteredOffline
+        - syncedAt
+        - reviewedAt
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        patientId:
+          $ref: "#/components/schemas/Id"
+        assignmentId:
+          $ref: "#/components/schemas/Id"
+        value1:
+          type: number
+        value2:
+          $ref: "#/components/schemas/OptionalMeasureValue"
+        takenAt:
+          $ref: "#/components/schemas/Instant"
+        note:
+          $ref: "#/components/schemas/Note"
+        flag:
+          $ref: "#/components/schemas/Flag"
+        lowAlert:
+          $ref: "#/components/schemas/OptionalMeasureValue"
+        highAlert:
+          $ref: "#/components/schemas/OptionalMeasureValue"
+        diastolicLowAlert:
+          $ref: "#/components/schemas/OptionalMeasureValue"
+        diastolicHighAlert:
+          $ref: "#/components/schemas/OptionalMeasureValue"
+        enteredOffline:
+          type: boolean
+        syncedAt:
+          $ref: "#/components/schemas/Instant"
+        reviewedAt:
+          $ref: "#/components/schemas/OptionalInstant"
+        reviewedByName:
+          type: string
+          nullable: true
+        reviewNote:
+          type: string
+          nullable: true
+          description: Only for clinicians.
+        enteredInErrorAt:
+          $ref: "#/components/schemas/OptionalInstant"
+        enteredInErrorReason:
+          type: string
+          nullable: true
+    Email:
+      type: string
+      maxLength: 254
+    Phone:
+      type: string
+      maxLength: 40
+      nullable: true
+    UserStatus:
+      type: string
+      enum:
+        - invited
+        - active
+        - revoked
+    CareTeam:
+      type: object
+      required:
+        - id
+        - name
+        - phone
+        - monitoringHours
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        name:
+          type: string
+        phone:
+          type: string
+          nullable: true
+        monitoringHours:
+          type: string
+          nullable: true
+    User:
+      type: object
+      required:
+        - id
+        - role
+        - status
+        - email
+        - displayName
+        - dob
+        - phone
+        - patientIdentifier
+        - teamIds
+        - isAdmin
+        - createdAt
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        role:
+          type: string
+          enum:
+            - patient
+            - clinician
+        status:
+          $ref: "#/components/schemas/UserStatus"
+        email:
+          type: string
+        displayName:
+          type: string
+        dob:
+          type: string
+          format: date
+          nullable: true
+        phone:
+          type: string
+          nullable: true
+        patientIdentifier:
+          type: string
+          nullable: true
+        teamIds:
+          type: array
+          items:
+            $ref: "#/components/schemas/Id"
+        isAdmin:
+          type: boolean
+        timeZone:
+          type: string
+          nullable: true
+        createdAt:
+          $ref: "#/components/schemas/Instant"
+        invitationExpiresAt:
+          $ref: "#/components/schemas/OptionalInstant"
+        invitationEmailStatus:
+          type: string
+          enum:
+            - pending
+            - sent
+            - failed
+            - null
+          nullable: true
+        teams:
+          type: array
+          items:
+            $ref: "#/components/schemas/CareTeam"
+          description: Only on one's own user.
+        notifiesLetters:
+          type: boolean
+        notifiesAppointments:
+          type: boolean
+        notifiesReminders:
+          type: boolean
+    PatientSummary:
+      type: object
+      required:
+        - id
+        - displayName
+        - dob
+        - patientIdentifier
+        - status
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        displayName:
+          type: string
+        dob:
+          $ref: "#/components/schemas/CalendarDate"
+        patientIdentifier:
+          type: string
+        status:
+          $ref: "#/components/schemas/UserStatus"
+    InvitedUser:
+      type: object
+      required:
+        - user
+        - invitation
+      additionalProperties: false
+      properties:
+        user:
+          $ref: "#/components/schemas/User"
+        invitation:
+          type: object
+          required:
+            - code
+            - temporaryPassword
+            - expiresAt
+            - emailStatus
+          additionalProperties: false
+          properties:
+            code:
+              type: string
+            temporaryPassword:
+              type: string
+            expiresAt:
+              $ref: "#/components/schemas/Instant"
+            emailStatus:
+              type: string
+              enum:
+                - pending
+                - sent
+                - failed

@@ -1,0 +1,3 @@
+import { createPatientRoutes } from './routes.js';
+
+export const patientsFeature = { createRoutes: createPatientRoutes };

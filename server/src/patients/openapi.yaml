@@ -1,0 +1,65 @@
+paths:
+  /patients:
+    post:
+      operationId: invitePatient
+      summary: Creates a patient and emails their invitation.
+      x-access: clinician
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [displayName, dob, email, patientIdentifier, teamId]
+              additionalProperties: false
+              properties:
+                displayName: { $ref: '#/components/schemas/Name' }
+                dob: { $ref: '#/components/schemas/CalendarDate' }
+                email: { $ref: '#/components/schemas/Email' }
+                patientIdentifier: { type: string, maxLength: 40 }
+                teamId: { $ref: '#/components/schemas/Id' }
+                phone: { $ref: '#/components/schemas/Phone' }
+      responses:
+        '201':
+          description: The patient and the only copy of their invitation.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/InvitedUser' }
+    get:
+      operationId: listPatients
+      summary: The patients of the clinician's teams, by name.
+      x-access: clinician
+      parameters:
+        - name: search
+          in: query
+          description: Parts of a name, digits of an identifier, or a date of birth as YYYY-MM-DD.
+          allowReserved: true
+          allowEmptyValue: true
+          schema: { type: string, maxLength: 200 }
+        - { name: status, in: query, schema: { $ref: '#/components/schemas/UserStatus' } }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of patients.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/User' } }
+                  nextCursor: { $ref: '#/components/schemas/NextCursor' }
+  /patients/{patientId}:
+    get:
+      operationId: getPatient
+      summary: A patient's details.
+      x-access: user
+      x-audit: details.viewed
+      parameters: [$ref: '#/components/parameters/PatientId']
+      responses:
+        '200':
+          description: The patient.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }

@@ -1,0 +1,39 @@
+import { authorizeTeamAccess } from '../access/authorization.js';
+import { recordAuditEvent } from '../audit/record.js';
+import { deliverInvitation } from '../invitations/invitation-email.js';
+import { issueInvitation } from '../invitations/invitations.js';
+import { findUser, insertUser } from '../users/queries.js';
+import { parseUserDetails } from '../users/rules.js';
+import { listPatients } from './queries.js';
+
+export function createPatientRoutes(context) {
+  const { clock, database } = context;
+
+  return {
+    async invitePatient({ actor, body }, response) {
+      authorizeTeamAccess(actor, body.teamId);
+
+      const now = clock.now();
+      const details = parseUserDetails(body, now);
+      const { invitation, user } = await database.runTransaction(async (transaction) => {
+        const patient = await insertUser(transaction, { ...details, role: 'patient', teamId: body.teamId }, now);
+
+        await recordAuditEvent(transaction, { action: 'details.invited', actor, now, patientId: patient.id });
+        return {
+          invitation: await issueInvitation(transaction, { createdBy: actor.id, now, userId: patient.id }),
+          user: patient,
+        };
+      });
+
+      response.status(201).json({ invitation: await deliverInvitation(context, invitation, user), user });
+    },
+
+    async listPatients({ actor, query }, response) {
+      response.json(await listPatients(database, actor.teamIds, query));
+    },
+
+    async getPatient({ patient }, response) {
+      response.json(await findUser(database, patient.id));
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import { deleteOldRealtimeMessages } from './notify-channel.js';
+
+export const realtimeFeature = { jobs: [deleteOldRealtimeMessages] };

@@ -1,0 +1,10 @@
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export const systemClock = { now: () => new Date() };
+
+/** @param {Date | string} instant */
+export function addMilliseconds(instant, milliseconds) {
+  return new Date(new Date(instant).getTime() + milliseconds);
+}

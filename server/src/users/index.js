@@ -1,0 +1,3 @@
+import { createUserRoutes } from './routes.js';
+
+export const usersFeature = { createRoutes: createUserRoutes };
