@@ -22,4 +22,24 @@ import { worklistFeature } from './worklist/index.js';
  * A feature has any of `createRoutes(context)` (handlers by operationId), `jobs` (run every minute) and
  * `createSocketListener(context)` (handlers of inbound WebSocket frames).
  */
-export const FEATURES = [appointmentsFeature, auditFeature, authFeature, clinicFeature, exportFeature, filesFeature, healthFeature, lettersFeature, monitoringFeature, passwordsFeature, patientsFeature, questionnairesFeature, realtimeFeature, recoveryFeature, resourcesFeature, selfManagementFeature, teamsFeature, usersFeature, worklistFeature];
+export const FEATURES = [
+  appointmentsFeature,
+  auditFeature,
+  authFeature,
+  clinicFeature,
+  exportFeature,
+  filesFeature,
+  healthFeature,
+  lettersFeature,
+  monitoringFeature,
+  passwordsFeature,
+  patientsFeature,
+  questionnairesFeature,
+  realtimeFeature,
+  recoveryFeature,
+  resourcesFeature,
+  selfManagementFeature,
+  teamsFeature,
+  usersFeature,
+  worklistFeature,
+];

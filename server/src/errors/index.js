@@ -10,4 +10,15 @@ import { recoveryErrors } from './recovery.js';
 import { selfManagementErrors } from './self-management.js';
 
 /** The error catalogue: every refusal that the API can answer with. Codes are stable. */
-export const errors = {...accountErrors, ...appointmentErrors, ...clinicErrors, ...commonErrors, ...letterErrors, ...monitoringErrors, ...passwordErrors, ...questionnaireErrors, ...recoveryErrors, ...selfManagementErrors};
+export const errors = {
+  ...accountErrors,
+  ...appointmentErrors,
+  ...clinicErrors,
+  ...commonErrors,
+  ...letterErrors,
+  ...monitoringErrors,
+  ...passwordErrors,
+  ...questionnaireErrors,
+  ...recoveryErrors,
+  ...selfManagementErrors,
+};

@@ -36,7 +36,8 @@ components:
         detail: { type: string, description: Technical. }
         fields: { type: object, additionalProperties: { type: string }, description: Messages by body field path. }
     Id: { type: string, pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$' }
-    Instant: { type: string, format: date-time, pattern: '^[12]\d{3}-\d\d-\d\dT\d\d:\d\d:[0-5]\d(\.\d+)?(Z|[+-]\d\d:\d\d)$' }
+    Instant:
+      { type: string, format: date-time, pattern: '^[12]\d{3}-\d\d-\d\dT\d\d:\d\d:[0-5]\d(\.\d+)?(Z|[+-]\d\d:\d\d)$' }
     OptionalInstant: { type: string, format: date-time, nullable: true }
     CalendarDate: { type: string, format: date }
     Name: { type: string, maxLength: 200, pattern: '\S' }

@@ -65,7 +65,11 @@ function validateThreshold(field, value, min, max) {
     throw errors.fieldInvalid(field, 'Only blood pressure has a diastolic alert', `${field} requires type bp`);
   }
   if (value < min || value > max) {
-    throw errors.fieldInvalid(field, `Enter a value from ${min} to ${max}`, `${field} ${value} is outside ${min}..${max}`);
+    throw errors.fieldInvalid(
+      field,
+      `Enter a value from ${min} to ${max}`,
+      `${field} ${value} is outside ${min}..${max}`,
+    );
   }
 }
 

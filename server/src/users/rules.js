@@ -44,7 +44,11 @@ const FIELD_PARSERS = {
     const digits = normalizeIdentifier(text);
 
     if (!/^\d{10}$/.test(digits)) {
-      throw errors.fieldInvalid('patientIdentifier', 'An NHS number has 10 digits', 'patientIdentifier is not 10 digits');
+      throw errors.fieldInvalid(
+        'patientIdentifier',
+        'An NHS number has 10 digits',
+        'patientIdentifier is not 10 digits',
+      );
     }
     if (computeCheckDigit(digits) !== Number(digits[9])) {
       throw errors.fieldInvalid(
