@@ -1,0 +1,13 @@
+// Date tests are written in this zone. Workers inherit it.
+process.env.TZ = 'Europe/London';
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  testTimeout: 60_000,
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native|@react-navigation|@noble|@notifee|@dr.pogodin|@sentry|@reduxjs|immer|react-redux|standard-navigation))',
+  ],
+};

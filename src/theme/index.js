@@ -1,0 +1,1 @@
+export { colors, fonts, radii, shadows, sizes, spacing, tones, typography } from './tokens';

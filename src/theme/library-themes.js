@@ -1,0 +1,39 @@
+import { DefaultTheme } from '@react-navigation/native';
+import { configureFonts, MD3LightTheme } from 'react-native-paper';
+
+import { colors, fonts } from './tokens';
+
+export const paperTheme = {
+  ...MD3LightTheme,
+  colors: {
+    ...MD3LightTheme.colors,
+    backdrop: colors.backdrop,
+    background: colors.background,
+    error: colors.error,
+    inverseOnSurface: colors.onPrimary,
+    inverseSurface: colors.text,
+    onSurface: colors.text,
+    outline: colors.outline,
+    primary: colors.primary,
+    surface: colors.surface,
+  },
+  fonts: configureFonts({ config: { fontFamily: fonts.regular, fontWeight: 'normal' } }),
+};
+
+export const navigationTheme = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    background: colors.background,
+    border: colors.divider,
+    card: colors.surface,
+    primary: colors.primary,
+    text: colors.text,
+  },
+  fonts: {
+    bold: { fontFamily: fonts.semibold, fontWeight: 'normal' },
+    heavy: { fontFamily: fonts.bold, fontWeight: 'normal' },
+    medium: { fontFamily: fonts.medium, fontWeight: 'normal' },
+    regular: { fontFamily: fonts.regular, fontWeight: 'normal' },
+  },
+};
