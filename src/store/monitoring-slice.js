@@ -1,0 +1,5 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+const monitoringSlice = createSlice({ initialState: {}, name: 'monitoring', reducers: {} });
+
+export const monitoringReducer = monitoringSlice.reducer;

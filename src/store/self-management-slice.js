@@ -1,0 +1,5 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+const selfManagementSlice = createSlice({ initialState: {}, name: 'selfManagement', reducers: {} });
+
+export const selfManagementReducer = selfManagementSlice.reducer;
