@@ -1,0 +1,3 @@
+export function createFakeCallServices() {
+  return { actions: {}, services: {} };
+}

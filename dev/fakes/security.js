@@ -1,0 +1,3 @@
+export function createFakeSecurityServices() {
+  return { actions: {}, services: {} };
+}

@@ -1,0 +1,3 @@
+import { createViteConfig } from '../../web/vite.config.mjs';
+
+export default createViteConfig({ name: 'preview', port: 5174, root: import.meta.dirname });

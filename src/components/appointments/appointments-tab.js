@@ -1,0 +1,1 @@
+export const appointmentsTab = { Action: () => null, Content: () => null };

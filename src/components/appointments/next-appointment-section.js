@@ -1,0 +1,4 @@
+/** Home's "Next appointment" heading and card. */
+export function NextAppointmentSection() {
+  return null;
+}

@@ -1,0 +1,41 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
+
+import { t } from '../i18n';
+import { Icon } from './icon';
+import { Row, Stack } from './layout';
+import { Text } from './text';
+
+export function FieldError({ message }) {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (message && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
+  return message ? (
+    <Row align="flex-start" aria-live="assertive" gap="xs" role="alert">
+      <Icon color="error" name="alert-circle" size={20} />
+      <Text color="error" variant="label">
+        {message}
+      </Text>
+    </Row>
+  ) : null;
+}
+
+export function formatFieldLabel(label, isOptional) {
+  return isOptional ? t('common.form.optional', { label }) : label;
+}
+
+/** A label above a control, with its error or hint below. */
+export function Field({ children, error, hint, label, style }) {
+  return (
+    <Stack gap="sm" style={style}>
+      {label ? <Text variant="label">{label}</Text> : null}
+      {children}
+      <FieldError message={error} />
+      {hint && !error ? <Text variant="detail">{hint}</Text> : null}
+    </Stack>
+  );
+}

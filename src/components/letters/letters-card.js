@@ -1,0 +1,4 @@
+/** Home's card with the unread count. */
+export function LettersCard() {
+  return null;
+}

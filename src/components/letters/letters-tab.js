@@ -1,0 +1,1 @@
+export const lettersTab = { Action: () => null, Content: () => null };

@@ -1,0 +1,44 @@
+import { StyleSheet } from 'react-native';
+
+import { radii, spacing, tones } from '../theme';
+import { Icon } from './icon';
+import { Row, Stack } from './layout';
+import { Text } from './text';
+
+const DEFAULT_ICONS = {
+  error: 'alert-circle-outline',
+  neutral: 'information-outline',
+  primary: 'information-outline',
+  success: 'check-circle-outline',
+  warning: 'alert-outline',
+};
+
+/** A tinted message. `isAlert` announces it when it appears; `children` holds its actions. */
+export function Notice({ children, icon, isAlert = false, message, title, tone = 'primary' }) {
+  const { background, foreground } = tones[tone];
+
+  return (
+    <Row
+      align="flex-start"
+      aria-live={isAlert ? 'assertive' : undefined}
+      gap="md"
+      role={isAlert ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: background }]}
+    >
+      <Icon color={foreground} name={icon ?? DEFAULT_ICONS[tone]} />
+      <Stack fill>
+        {title ? <Text variant="strong">{title}</Text> : null}
+        {message ? (
+          <Text color="text" variant={tone === 'warning' && !title ? 'body' : 'detail'}>
+            {message}
+          </Text>
+        ) : null}
+        {children}
+      </Stack>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { borderRadius: radii.card, padding: spacing.lg },
+});

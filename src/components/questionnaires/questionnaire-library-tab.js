@@ -1,0 +1,1 @@
+export const questionnaireLibraryTab = { Action: () => null, Content: () => null };

@@ -1,0 +1,1 @@
+export const questionnairesTab = { Action: () => null, Content: () => null };

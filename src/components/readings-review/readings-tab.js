@@ -1,0 +1,1 @@
+export const readingsTab = { Action: () => null, Content: () => null };

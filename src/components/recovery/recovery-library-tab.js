@@ -1,0 +1,1 @@
+export const recoveryLibraryTab = { Action: () => null, Content: () => null };

@@ -1,0 +1,1 @@
+export const recoveryTab = { Action: () => null, Content: () => null };

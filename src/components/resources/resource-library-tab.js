@@ -1,0 +1,1 @@
+export const resourceLibraryTab = { Action: () => null, Content: () => null };

@@ -1,0 +1,75 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLayout } from '../hooks/use-layout';
+import { useRefreshControl } from '../hooks/use-refresh-control';
+import { useServices } from '../hooks/use-runtime';
+import { colors, sizes, spacing } from '../theme';
+import { ClinicianHeader, PatientHeader } from './screen-header';
+
+/** Scrolling content with the gutter, a gap between its children and pull to refresh. */
+export function ScrollBody({ canRefresh = true, children, style, ...props }) {
+  const { gutter, isClinician } = useLayout();
+  const refreshControl = useRefreshControl();
+  const roleStyle = isClinician ? styles.clinicianBody : styles.centered;
+
+  return (
+    <ScrollView
+      contentContainerStyle={[styles.body, { padding: gutter }, roleStyle, style]}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={canRefresh ? refreshControl : undefined}
+      tabIndex={0}
+      {...props}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/**
+ * The frame of every screen, in the look of the user's role: header, body and a fixed `footer` above the keyboard.
+ * - `isTab`: a top-level screen, without Back. `header` replaces the standard header.
+ * - `isScrollable: false`: the children fill the body and scroll themselves, as `VirtualList` does.
+ * - `isPlain`: a white background on a phone, for forms and reading.
+ * - Clinician only: `patientId` shows that patient's identity; `subtitle` and `leading` extend the title.
+ */
+export function Screen({ bodyProps, children, footer, header, isPlain = false, isScrollable = true, ...headerProps }) {
+  const { keyboard } = useServices();
+  const { gutter, isClinician } = useLayout();
+  const insets = useSafeAreaInsets();
+  const Header = isClinician ? ClinicianHeader : PatientHeader;
+  const hasTabBar = headerProps.isTab && !isClinician;
+  const backgroundColor = isPlain && !isClinician ? colors.surface : colors.background;
+
+  return (
+    <View style={[styles.fill, { backgroundColor }]}>
+      {header ?? <Header {...headerProps} />}
+      <keyboard.AvoidingView style={styles.fill}>
+        {isScrollable ? (
+          <ScrollBody {...bodyProps}>{children}</ScrollBody>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer ? (
+          <View style={styles.footer}>
+            <View style={[styles.footerContent, { paddingHorizontal: gutter }, !isClinician && styles.centered]}>
+              {footer}
+            </View>
+          </View>
+        ) : null}
+      </keyboard.AvoidingView>
+      {hasTabBar ? null : (
+        <View style={{ backgroundColor: footer ? colors.surface : backgroundColor, height: insets.bottom }} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flexGrow: 1, gap: spacing.md },
+  centered: { alignSelf: 'center', maxWidth: sizes.formWidth, width: '100%' },
+  clinicianBody: { gap: spacing.lg, paddingTop: 0 },
+  fill: { flex: 1 },
+  footer: { backgroundColor: colors.surface, borderTopColor: colors.divider, borderTopWidth: 1 },
+  footerContent: { gap: spacing.sm, paddingVertical: spacing.md },
+});

@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+
+import { TEXT_LIMITS } from '../domain/limits';
+import { t } from '../i18n';
+import { spacing } from '../theme';
+import { IconButton } from './button';
+import { Icon } from './icon';
+import { TextInput } from './text-field';
+
+export function SearchField({ label, onChangeText, style, value, ...props }) {
+  return (
+    <View style={[styles.field, style]}>
+      <TextInput
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        label={label}
+        leading={
+          <View style={styles.icon}>
+            <Icon name="magnify" />
+          </View>
+        }
+        maxLength={TEXT_LIMITS.name}
+        placeholder={label}
+        role="searchbox"
+        trailing={
+          value ? (
+            <IconButton
+              color="textSecondary"
+              icon="close"
+              label={t('common.form.clearSearch')}
+              onPress={() => onChangeText('')}
+            />
+          ) : null
+        }
+        value={value}
+        onChangeText={onChangeText}
+        {...props}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { maxWidth: '100%', width: 370 },
+  icon: { marginLeft: spacing.md, marginRight: -spacing.xs },
+});

@@ -1,0 +1,75 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { colors, radii, shadows, sizes, spacing } from '../theme';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+function Tabs({ onChange, options, selectedStyle, style, textVariant, value }) {
+  return options.map((option) => {
+    const isSelected = option.value === value;
+
+    return (
+      <Touchable
+        key={option.value}
+        aria-selected={isSelected}
+        hitSlop={spacing.xs}
+        role="tab"
+        style={[style, isSelected && selectedStyle]}
+        onPress={() => onChange(option.value)}
+      >
+        <Text align="center" color={isSelected ? 'primary' : 'textSecondary'} variant={textVariant}>
+          {option.label}
+        </Text>
+      </Touchable>
+    );
+  });
+}
+
+/** Switches between views of the same content. `options` is `[{ value, label }]`. */
+export function SegmentedControl({ label, style, ...props }) {
+  return (
+    <View aria-label={label} role="tablist" style={[styles.control, style]}>
+      <Tabs selectedStyle={styles.selectedSegment} style={styles.segment} textVariant="label" {...props} />
+    </View>
+  );
+}
+
+/** Underlined tabs for the sections of a clinician screen. */
+export function TabStrip({ label, ...props }) {
+  return (
+    <View style={styles.strip}>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <View aria-label={label} role="tablist" style={styles.tabs}>
+          <Tabs selectedStyle={styles.selectedTab} style={styles.tab} textVariant="strong" {...props} />
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: {
+    backgroundColor: colors.neutralContainer,
+    borderRadius: radii.button,
+    flexDirection: 'row',
+    padding: spacing.xs,
+  },
+  segment: {
+    borderRadius: radii.field,
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget - spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
+  selectedSegment: { backgroundColor: colors.surface, boxShadow: shadows.raised },
+  selectedTab: { borderBottomColor: colors.primary },
+  strip: { borderBottomColor: colors.divider, borderBottomWidth: 1 },
+  tab: {
+    borderBottomColor: colors.transparent,
+    borderBottomWidth: 3,
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+  },
+  tabs: { flexDirection: 'row', gap: spacing.xl },
+});

@@ -1,0 +1,4 @@
+/** Home's card with today's goals. */
+export function GoalsCard() {
+  return null;
+}

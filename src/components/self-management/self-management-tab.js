@@ -1,0 +1,1 @@
+export const selfManagementTab = { Action: () => null, Content: () => null };

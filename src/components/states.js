@@ -1,0 +1,82 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { describeError, isConnectionError } from '../errors/request-error';
+import { t } from '../i18n';
+import { colors, sizes, spacing } from '../theme';
+import { IconCircle } from './avatar';
+import { Button } from './button';
+import { Stack } from './layout';
+import { Notice } from './notice';
+import { Text } from './text';
+
+/** `children` holds its action. */
+export function EmptyState({ children, icon, message, title, tone }) {
+  return (
+    <Stack align="center" gap="lg" style={styles.container}>
+      <IconCircle icon={icon} size={96} tone={tone} />
+      <Stack gap="sm" style={styles.text}>
+        <Text align="center" variant="heading">
+          {title}
+        </Text>
+        {message ? (
+          <Text align="center" variant="detail">
+            {message}
+          </Text>
+        ) : null}
+      </Stack>
+      {children}
+    </Stack>
+  );
+}
+
+export function LoadingState() {
+  return (
+    <Stack style={styles.container}>
+      <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} size="large" />
+    </Stack>
+  );
+}
+
+export function ErrorState({ error, onRetry }) {
+  const { message, title = t('common.errors.loadTitle') } = describeError(error);
+  const icon = isConnectionError(error) ? 'cloud-off-outline' : 'alert-circle-outline';
+
+  return (
+    <EmptyState icon={icon} message={message} title={title} tone="neutral">
+      <Button icon="refresh" label={t('common.retry')} variant="secondary" onPress={onRetry} />
+    </EmptyState>
+  );
+}
+
+/** The offline banner and the live status already report a lost connection, so this covers the other failures. */
+export function RefreshErrorNotice({ query }) {
+  return query?.isError && !isConnectionError(query.error) ? (
+    <Notice message={t('common.errors.refreshFailed')} tone="neutral">
+      <Button isCompact label={t('common.retry')} variant="link" onPress={query.refetch} />
+    </Notice>
+  ) : null;
+}
+
+/**
+ * Shows the loading or error state of an RTK Query result until there is data, then `children`, which may be a
+ * function of `query.currentData`. A patient screen passes `hasData` from its persisted slice.
+ */
+export function QueryState({ children, query, hasData = query.currentData !== undefined }) {
+  // Cached data is not shown once the server has refused access to it.
+  const isRefused = query.isError && query.error.kind === 'refusal';
+
+  if (!hasData || isRefused) {
+    return query.isError ? <ErrorState error={query.error} onRetry={query.refetch} /> : <LoadingState />;
+  }
+  return (
+    <>
+      <RefreshErrorNotice query={query} />
+      {typeof children === 'function' ? children(query.currentData) : children}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.lg, paddingVertical: spacing.xxl },
+  text: { maxWidth: sizes.narrowWidth, width: '100%' },
+});

@@ -1,0 +1,3 @@
+export function useUnreadLetterCount() {
+  return 0;
+}

@@ -1,0 +1,3 @@
+export function useWaitingPatientCount() {
+  return 0;
+}

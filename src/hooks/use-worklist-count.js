@@ -1,0 +1,3 @@
+export function useWorklistCount() {
+  return 0;
+}

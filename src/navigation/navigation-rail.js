@@ -1,0 +1,103 @@
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Badge, Icon, Logo, Row, Stack, Text, Touchable } from '../components';
+import { useLayout } from '../hooks/use-layout';
+import { useUser } from '../hooks/use-user';
+import { useWaitingPatientCount } from '../hooks/use-waiting-patient-count';
+import { useWorklistCount } from '../hooks/use-worklist-count';
+import { t } from '../i18n';
+import { colors, radii, sizes, spacing } from '../theme';
+import { openTab, ROUTES } from './routes';
+
+function getActiveTabName(state) {
+  const isRecordOpen = state.routes.some((route) => route.params?.patientId);
+
+  return isRecordOpen ? ROUTES.patients : (getFocusedRouteNameFromRoute(state.routes[0]) ?? ROUTES.worklist);
+}
+
+function RailItem({ count, isActive, isExpanded, onPress, tab: { icon, title } }) {
+  const color = isActive ? 'rail' : 'onPrimarySecondary';
+
+  return (
+    <Touchable
+      aria-current={isActive ? 'page' : undefined}
+      aria-label={count > 0 ? t('common.itemCount', { count, label: title }) : title}
+      role="link"
+      style={[styles.item, isActive && styles.activeItem]}
+      onPress={onPress}
+    >
+      <Icon color={color} name={icon} />
+      {isExpanded ? (
+        <Text color={color} style={styles.label} variant={isActive ? 'strong' : 'body'}>
+          {title}
+        </Text>
+      ) : null}
+      <Badge count={count} style={!isExpanded ? styles.floatingBadge : null} />
+    </Touchable>
+  );
+}
+
+export function NavigationRail({ navigation, state, tabs }) {
+  const user = useUser();
+  const { isWide } = useLayout();
+  const insets = useSafeAreaInsets();
+  const counts = { [ROUTES.clinic]: useWaitingPatientCount(), [ROUTES.worklist]: useWorklistCount() };
+  const activeTabName = getActiveTabName(state);
+  const insetStyle = { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingTop: insets.top };
+
+  return (
+    <View aria-label={t('navigation.main')} role="navigation" style={[styles.rail, insetStyle]}>
+      <ScrollView contentContainerStyle={[styles.content, isWide && styles.expandedContent]}>
+        <Row gap="sm" style={styles.brand}>
+          <Logo />
+          {isWide ? (
+            <Text color="onPrimary" variant="heading">
+              {t('common.appName')}
+            </Text>
+          ) : null}
+        </Row>
+        {tabs.map((tab) => (
+          <RailItem
+            key={tab.name}
+            count={counts[tab.name]}
+            isActive={tab.name === activeTabName}
+            isExpanded={isWide}
+            tab={tab}
+            onPress={() => openTab(navigation, tab.name)}
+          />
+        ))}
+        {isWide ? (
+          <Stack style={styles.account}>
+            <Text color="onPrimary" variant="label">
+              {user.displayName}
+            </Text>
+            <Text color="onPrimarySecondary" variant="detail">
+              {user.teams.map((team) => team.name).join(', ')}
+            </Text>
+          </Stack>
+        ) : null}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  account: { marginTop: 'auto', padding: spacing.md },
+  activeItem: { backgroundColor: colors.surface },
+  brand: { marginVertical: spacing.sm, minHeight: sizes.touchTarget, paddingHorizontal: 10 },
+  content: { flexGrow: 1, gap: spacing.xs, padding: spacing.md },
+  expandedContent: { width: 208 },
+  floatingBadge: { position: 'absolute', right: -spacing.sm, top: -spacing.xs },
+  item: {
+    alignItems: 'center',
+    borderRadius: radii.field,
+    flexDirection: 'row',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+  },
+  label: { flex: 1 },
+  rail: { backgroundColor: colors.rail },
+});

@@ -1,0 +1,54 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { Platform, StyleSheet, View } from 'react-native';
+
+const Stack = createStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+const STACK_OPTIONS = {
+  cardStyle: { flex: 1 },
+  headerShown: false,
+  ...(Platform.OS === 'web' ? { animation: 'none' } : null),
+};
+
+// A browser keeps a covered screen in the page, where the keyboard could still reach it.
+function WebScene({ children }) {
+  return <View style={[styles.scene, !useIsFocused() && styles.coveredScene]}>{children}</View>;
+}
+
+const screenLayout = Platform.OS === 'web' ? ({ children }) => <WebScene>{children}</WebScene> : undefined;
+
+// A screen is `{ name, component, path?, options? }`; a tab also has `icon` and `title`.
+
+export function StackNavigator({ screens, ...props }) {
+  return (
+    <Stack.Navigator screenLayout={screenLayout} screenOptions={STACK_OPTIONS} {...props}>
+      {screens.map(({ component, name, options }) => (
+        // Another patient's screen is a new instance, so no state carries over between records.
+        <Stack.Screen
+          key={name}
+          component={component}
+          getId={({ params }) => params?.patientId}
+          name={name}
+          options={options}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+export function TabNavigator({ tabs, ...props }) {
+  return (
+    <Tabs.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }} {...props}>
+      {tabs.map(({ component, icon, name, title }) => (
+        <Tabs.Screen key={name} component={component} name={name} options={{ icon, title }} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  coveredScene: { visibility: 'hidden' },
+  scene: { flex: 1 },
+});

@@ -1,0 +1,8 @@
+import { AppRegistry } from 'react-native';
+
+import { name as appName } from '../app.json';
+import { App } from './app';
+
+export function registerApp(services) {
+  AppRegistry.registerComponent(appName, () => () => <App services={services} />);
+}

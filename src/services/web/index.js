@@ -1,0 +1,34 @@
+import { Fragment } from 'react';
+import { View } from 'react-native';
+
+import { appState } from '../app-state';
+import { createBrowserPersistence } from './browser-persistence';
+import { createCallServices } from './call';
+import { DateTimeInput } from './date-time-input';
+import { createDocumentServices } from './documents';
+import { network } from './network';
+import { createSecurityServices } from './security';
+
+/** Returns a function that moves the keyboard focus back to where it is now. */
+function captureFocus() {
+  const element = document.activeElement;
+
+  return () => element.focus({ preventScroll: true });
+}
+
+/** The clinician view has no reminders or push, so it has no notification services. */
+export function createWebServices() {
+  return {
+    apiBaseUrl: window.location.origin,
+    appState,
+    captureFocus,
+    DateTimeInput,
+    // A browser resizes the page for its keyboard.
+    keyboard: { AvoidingView: View, Provider: Fragment },
+    network,
+    persistence: createBrowserPersistence(),
+    ...createCallServices(),
+    ...createDocumentServices(),
+    ...createSecurityServices(),
+  };
+}

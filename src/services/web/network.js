@@ -1,0 +1,11 @@
+export const network = {
+  createSocket: (url) => new WebSocket(url),
+  fetch: (url, options) => fetch(url, options),
+  subscribe(listener) {
+    const controller = new AbortController();
+
+    window.addEventListener('online', () => listener(true), { signal: controller.signal });
+    window.addEventListener('offline', () => listener(false), { signal: controller.signal });
+    return () => controller.abort();
+  },
+};
