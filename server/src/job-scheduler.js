@@ -6,7 +6,11 @@ export function startJobScheduler(jobs, context) {
 
   async function runEachJob() {
     for (const job of jobs) {
-      await job(context).catch((error) => context.logger.error({ error, job: job.name }, 'job failed'));
+      try {
+        await job(context);
+      } catch (error) {
+        context.logger.error({ error, job: job.name }, 'job failed');
+      }
     }
   }
 

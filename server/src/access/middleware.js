@@ -1,11 +1,14 @@
-import { recordAuditEvent } from '../audit/record.js';
-import { findActor } from '../auth/logins.js';
+import { createViewRecorder } from '../audit/record.js';
 import { errors } from '../errors/index.js';
-import { authorizePatientAccess } from './authorization.js';
+import { requirePatientAccess } from './authorization.js';
+import { findActorAndPatient } from './queries.js';
 import { getRoleCheck } from './rules.js';
 
-/** Sets `request.actor`, enforces the operation's `x-access` and, on a `{patientId}` path, sets `request.patient`. */
-export function createAccessGuard({ clock, database }, { operationId, 'x-access': access }) {
+/**
+ * Sets `request.actor`, applies `limitUserRate`, enforces the operation's `x-access` and, on a `{patientId}` path, sets
+ * `request.patient`.
+ */
+export function createAccessGuard({ clock, database, limitUserRate }, { operationId, 'x-access': access }) {
   if (access === 'public') {
     return [];
   }
@@ -18,16 +21,18 @@ export function createAccessGuard({ clock, database }, { operationId, 'x-access'
 
   return async (request, _response, next) => {
     const accessToken = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
-    const actor = accessToken && (await findActor(database, accessToken, clock.now()));
+    const { patientId } = request.params;
+    const scope = accessToken && (await findActorAndPatient(database, { accessToken, now: clock.now(), patientId }));
 
-    if (!actor) {
+    if (!scope) {
       throw errors.unauthenticated('the Authorization header has no valid access token');
     }
-    request.actor = actor;
-    if (request.params.patientId) {
-      request.patient = await authorizePatientAccess(database, actor, request.params.patientId);
+    request.actor = scope.actor;
+    await limitUserRate(scope.actor.id);
+    if (patientId) {
+      request.patient = requirePatientAccess(scope.actor, scope.patient);
     }
-    if (!hasRequiredRole(actor)) {
+    if (!hasRequiredRole(scope.actor)) {
       throw errors.forbidden(`${operationId} requires x-access ${access}`);
     }
     next();
@@ -36,9 +41,11 @@ export function createAccessGuard({ clock, database }, { operationId, 'x-access'
 
 /** Records a clinician's view of `request.patient` before any of the record is sent. */
 export function createViewAuditor({ clock, database }, action) {
+  const recordView = createViewRecorder(database);
+
   return async ({ actor, patient }, _response, next) => {
     if (actor.role === 'clinician') {
-      await recordAuditEvent(database, { action, actor, now: clock.now(), patientId: patient.id });
+      await recordView({ action, actor, now: clock.now(), patientId: patient.id });
     }
     next();
   };

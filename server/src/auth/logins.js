@@ -27,14 +27,27 @@ export async function startLogin(transaction, user, now) {
   return issueTokens(transaction, { generation: 0, loginId: login.id, now, role: user.role });
 }
 
-/** Returns the active user that an access token belongs to, or null. */
-export function findActor(database, accessToken, now) {
-  return database.queryRow(sql`
-    SELECT users.id, users.role, users.display_name, users.is_admin, users.team_ids, logins.id AS login_id
+/** Selects one JSON column, `actor`, or no row when the token is expired or its user is not active. */
+export function buildActorSelect(accessToken, now) {
+  return sql`
+    SELECT json_build_object('id', users.id, 'role', users.role, 'displayName', users.display_name,
+      'isAdmin', users.is_admin, 'teamIds', users.team_ids, 'loginId', logins.id) AS actor
     FROM login_tokens
     JOIN logins ON logins.id = login_tokens.login_id
     JOIN users ON users.id = logins.user_id
-    WHERE access_token_hash = ${hashToken(accessToken)} AND access_expires_at > ${now} AND users.status = 'active'`);
+    WHERE access_token_hash = ${hashToken(accessToken)} AND access_expires_at > ${now} AND users.status = 'active'`;
+}
+
+/** Returns the active user that an access token belongs to, or null. */
+export async function findActor(database, accessToken, now) {
+  return (await database.queryRow(buildActorSelect(accessToken, now)))?.actor ?? null;
+}
+
+/** Returns `{ id, teamIds }` for each of these logins that has not ended. */
+export function listCurrentLogins(database, loginIds, now) {
+  return database.queryRows(sql`
+    SELECT logins.id, users.team_ids FROM logins JOIN users ON users.id = logins.user_id
+    WHERE logins.id = ANY (${loginIds}) AND logins.expires_at > ${now} AND users.status = 'active'`);
 }
 
 /** Locks the login's row when called in a transaction. */

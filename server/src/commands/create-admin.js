@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 
 import { loadDatabaseUrl } from '../config.js';
 import { createDatabase } from '../database/database.js';
+import { verifyDatabase } from '../database/migrations.js';
 import { issueInvitation } from '../invitations/invitations.js';
 import { createLogger } from '../logger.js';
 import { insertTeam, insertUser } from '../users/queries.js';
@@ -19,7 +20,11 @@ await runCommand(async () => {
 
   const now = new Date();
   const details = parseUserDetails({ displayName: values.name, email: values.email }, now);
-  const database = createDatabase({ databaseUrl: loadDatabaseUrl(process.env), logger: createLogger() });
+  const databaseUrl = loadDatabaseUrl(process.env);
+
+  await verifyDatabase(databaseUrl);
+
+  const database = createDatabase({ databaseUrl, logger: createLogger() });
   const { code, temporaryPassword } = await database.runTransaction(async (transaction) => {
     const team = await insertTeam(transaction, { name: values.team.trim() });
     const admin = await insertUser(transaction, { ...details, isAdmin: true, role: 'clinician', teamId: team.id }, now);

@@ -1,5 +1,7 @@
 import pg from 'pg';
 
+import { ApiError } from '../errors/api-error.js';
+
 const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
 const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ);
 
@@ -14,9 +16,17 @@ const TYPE_PARSERS = {
 const MAX_PREPARED_STATEMENT_COUNT = 500;
 
 const toCamelCase = (name) => name.replace(/_([a-z0-9])/g, (_match, letter) => letter.toUpperCase());
+const keysByColumnName = new Map();
+
+function getRowKey({ name }) {
+  if (!keysByColumnName.has(name)) {
+    keysByColumnName.set(name, toCamelCase(name));
+  }
+  return keysByColumnName.get(name);
+}
 
 function mapRows({ fields, rows }) {
-  const keys = fields.map((field) => toCamelCase(field.name));
+  const keys = fields.map(getRowKey);
 
   return rows.map((values) => {
     const row = {};
@@ -27,6 +37,29 @@ function mapRows({ fields, rows }) {
   });
 }
 
+/** Resolves to the error when the connection has failed. */
+function rollBack(client) {
+  return client.query('ROLLBACK').then(
+    () => undefined,
+    (error) => error,
+  );
+}
+
+/**
+ * PostgreSQL cancels a slow statement first; `query_timeout` covers a connection that has stopped answering. Both are
+ * below the app's request timeout of 15 s. JIT compilation costs more than it saves on statements this short.
+ */
+export function buildConnectionOptions(databaseUrl) {
+  return {
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: 5_000,
+    idle_in_transaction_session_timeout: 15_000,
+    options: '-c jit=off',
+    query_timeout: 10_000,
+    statement_timeout: 8_000,
+  };
+}
+
 /**
  * Runs statements built with the `sql` tag as prepared statements and returns rows with camelCase keys.
  * A transaction has the same `queryRows` and `queryRow`, so a query function accepts either.
@@ -34,8 +67,7 @@ function mapRows({ fields, rows }) {
 export function createDatabase({ databaseUrl, logger }) {
   const statementNames = new Map();
   const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: 5_000,
+    ...buildConnectionOptions(databaseUrl),
     types: { getTypeParser: (oid, format) => TYPE_PARSERS[oid] ?? pg.types.getTypeParser(oid, format) },
   });
 
@@ -60,20 +92,23 @@ export function createDatabase({ databaseUrl, logger }) {
 
   async function runTransaction(callback) {
     const client = await pool.connect();
-    let rollbackError;
+    let connectionError;
 
     try {
       await client.query('BEGIN');
       const result = await callback(createExecutor(client));
-      await client.query('COMMIT');
+
+      // PostgreSQL answers COMMIT with ROLLBACK, and no error, when the callback has caught a failed statement.
+      if ((await client.query('COMMIT')).command !== 'COMMIT') {
+        throw new Error('COMMIT was answered with ROLLBACK because a statement of the transaction failed');
+      }
       return result;
     } catch (error) {
-      await client.query('ROLLBACK').catch((cause) => {
-        rollbackError = cause;
-      });
+      // After anything but a refusal the connection may be hung, so it is closed, which also rolls back.
+      connectionError = error instanceof ApiError ? await rollBack(client) : error;
       throw error;
     } finally {
-      client.release(rollbackError);
+      client.release(connectionError);
     }
   }
 

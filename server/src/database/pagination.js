@@ -5,7 +5,11 @@ function decodeCursor(cursor, keyLength) {
   try {
     const key = JSON.parse(Buffer.from(cursor, 'base64url').toString());
 
-    if (key.length === keyLength && key.every((part) => ['number', 'string'].includes(typeof part))) {
+    if (
+      Array.isArray(key) &&
+      key.length === keyLength &&
+      key.every((part) => ['number', 'string'].includes(typeof part))
+    ) {
       return key;
     }
   } catch {
@@ -37,4 +41,22 @@ export function buildPage(rows, { limit }, getKey) {
   const items = rows.slice(0, limit);
 
   return { items, nextCursor: rows.length > limit ? encodeCursor(getKey(items.at(-1))) : null };
+}
+
+/**
+ * Returns a page as JSON text built by PostgreSQL, which spares a long list the parsing and serialising of each row.
+ * `rows` is a SELECT that ends with the keyset's `orderAndLimit`. `itemColumns` (aliased in camelCase) and
+ * `keyColumns` are selected from its result, which is named `tableAlias`.
+ */
+export async function queryPageJson(database, { itemColumns, keyColumns, rows, tableAlias }, { limit }) {
+  const { itemsJson, lastKey } = await database.queryRow(sql`
+    WITH page AS (${rows})
+    SELECT
+      (SELECT coalesce(json_agg(item), '[]')::text
+        FROM (SELECT ${itemColumns} FROM page AS ${tableAlias} LIMIT ${limit}) AS item) AS items_json,
+      (SELECT json_build_array(${join(keyColumns)})
+        FROM (SELECT * FROM page OFFSET ${limit - 1} LIMIT 1) AS ${tableAlias}
+        WHERE (SELECT count(*) FROM page) > ${limit}) AS last_key`);
+
+  return `{"items":${itemsJson},"nextCursor":${JSON.stringify(lastKey && encodeCursor(lastKey))}}`;
 }

@@ -22,3 +22,8 @@ export function buildAssignments(values) {
 export function includeIf(condition, fragment) {
   return condition ? fragment : empty;
 }
+
+/** A timestamptz as the API's ISO string, for JSON built in SQL. An offset, unlike a zone name, needs no look-up. */
+export function formatInstant(column) {
+  return sql`to_char(${column} AT TIME ZONE INTERVAL '0', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}

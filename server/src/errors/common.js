@@ -9,6 +9,7 @@ export const commonErrors = {
   idConflict: defineError(409, 'id_conflict', 'This could not be saved. Please enter it again.'),
   internal: defineError(500, 'internal', 'Something went wrong. Please try again.'),
   notFound: defineError(404, 'not_found', 'We could not find that.'),
+  rateLimited: defineError(429, 'rate_limited', 'Nearwell is busy. Please wait a minute and try again.'),
   requestInvalid: defineError(400, 'request_invalid', 'Some of this could not be read. Check it and try again.'),
   unauthenticated: defineError(401, 'unauthenticated', 'Please sign in again.'),
 };

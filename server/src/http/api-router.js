@@ -3,6 +3,7 @@ import express from 'express';
 import OpenApiValidator from 'express-openapi-validator';
 
 import { createAccessGuard, createViewAuditor } from '../access/middleware.js';
+import { createUserRateLimiter } from '../access/rate-limit.js';
 import { errors } from '../errors/index.js';
 import { listOperations, loadContract } from './contract.js';
 import { createRequestLogger } from './request-logger.js';
@@ -10,6 +11,12 @@ import { createRequestLogger } from './request-logger.js';
 const JSON_BODY_LIMIT = '256kb';
 
 const toExpressPath = (path) => path.replace(/{(\w+)}/g, ':$1');
+
+// Express leaves `body` undefined when a request has none, which the validator allows for an optional body.
+function applyDefaultBody(request, _response, next) {
+  request.body ??= {};
+  next();
+}
 
 /**
  * Mounts one route per operation of openapi.yaml: access guard, validation, view audit, then the handler whose key in
@@ -19,6 +26,7 @@ export function createApiRouter(context, handlers) {
   const contract = loadContract();
   const operations = listOperations(contract);
   const router = express.Router();
+  const guardContext = { ...context, limitUserRate: createUserRateLimiter(context.config) };
   const parseJson = express.json({ limit: JSON_BODY_LIMIT });
   const validateRequest = OpenApiValidator.middleware({
     ajvFormats: { mode: 'full' },
@@ -44,9 +52,10 @@ export function createApiRouter(context, handlers) {
     }
     router[method](
       toExpressPath(path),
-      createAccessGuard(context, definition),
+      createAccessGuard(guardContext, definition),
       parseJson,
       validateRequest,
+      applyDefaultBody,
       definition['x-audit'] ? createViewAuditor(context, definition['x-audit']) : [],
       handler,
     );

@@ -1,10 +1,15 @@
 import { ApiError } from '../errors/api-error.js';
 import { errors } from '../errors/index.js';
 
-// SQLSTATE classes 08, 53 and 57 (connection, resources, operator intervention) and socket errors.
-const UNAVAILABLE_CODE_PATTERN = /^(08|53|57)\w{3}$|^E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|NOTFOUND|HOSTUNREACH)$/;
+// Failures that a retry can overcome. SQLSTATE: connection (08), login (28), deadlock (40), resources (53), locks (55),
+// timeout or shutdown (57), a read-only standby (25006) and an idle transaction (25P03). The rest are socket errors.
+const UNAVAILABLE_CODE_PATTERNS = [
+  /^(08|28|40|53|55|57)\w{3}$|^25(006|P03)$/,
+  /^E(AI_AGAIN|CONNREFUSED|CONNRESET|HOSTUNREACH|NETUNREACH|NOTFOUND|PIPE|TIMEDOUT)$/,
+];
 // pg reports a lost or timed-out connection without a code.
-const UNAVAILABLE_MESSAGE_PATTERN = /^(Connection terminated|timeout exceeded|Client has encountered a connection)/;
+const UNAVAILABLE_MESSAGE_PATTERN =
+  /^(Client has encountered a connection|Connection terminated|Query read timeout|timeout exceeded|timeout expired)/;
 // SQLSTATE class 22: PostgreSQL rejected a value, such as text containing U+0000.
 const DATA_EXCEPTION_PATTERN = /^22\w{3}$/;
 
@@ -30,6 +35,10 @@ function convertValidationError(error) {
   return errors.requestInvalid(error.message, { fields, status: error.status });
 }
 
+function isTransientFailure({ code, message }) {
+  return UNAVAILABLE_CODE_PATTERNS.some((pattern) => pattern.test(code)) || UNAVAILABLE_MESSAGE_PATTERN.test(message);
+}
+
 function convertError(error) {
   if (error instanceof ApiError) {
     return error;
@@ -49,8 +58,8 @@ function convertError(error) {
   if (DATA_EXCEPTION_PATTERN.test(error.code)) {
     return errors.requestInvalid(`a value cannot be stored or compared: ${error.message}`);
   }
-  if (UNAVAILABLE_CODE_PATTERN.test(error.code) || UNAVAILABLE_MESSAGE_PATTERN.test(error.message)) {
-    return errors.databaseUnavailable('the database is unavailable');
+  if (isTransientFailure(error)) {
+    return errors.databaseUnavailable('the database is unavailable or could not complete the request; retry it');
   }
   return errors.internal('unexpected error; see the server log');
 }

@@ -3,14 +3,19 @@ import { recordAuditEvent } from '../audit/record.js';
 import { errors } from '../errors/index.js';
 import { findAssignment } from './assignment-queries.js';
 import { pickThresholds } from './assignment-rules.js';
-import { findReading, insertReading, listReadings, markReadingInError, reviewReadings } from './reading-queries.js';
+import {
+  findReading,
+  insertReading,
+  listReadingsAsJson,
+  markReadingInError,
+  reviewReadings,
+} from './reading-queries.js';
 import { computeFlag, isReplay, resolveTakenAt, validateReadingValues } from './reading-rules.js';
 
 function buildReading(body, assignment, now) {
   validateReadingValues(body, assignment);
 
   return {
-    ...pickThresholds(assignment),
     assignmentId: assignment.id,
     enteredOffline: body.enteredOffline ?? false,
     flag: computeFlag(body, assignment),
@@ -21,6 +26,7 @@ function buildReading(body, assignment, now) {
     takenAt: resolveTakenAt(body.takenAt, now),
     value1: body.value1,
     value2: body.value2 ?? null,
+    ...pickThresholds(assignment),
   };
 }
 
@@ -51,17 +57,17 @@ export function createReadingRoutes({ clock, database, events }) {
     },
 
     async listReadings({ actor, patient, query }, response) {
-      response.json(await listReadings(database, actor, patient.id, query));
+      response.type('json').send(await listReadingsAsJson(database, actor, patient.id, query));
     },
 
     async reviewReadings({ actor, body, patient }, response) {
       const now = clock.now();
-      const { readingIds } = body;
+      const readingIds = [...new Set(body.readingIds.map((id) => id.toLowerCase()))];
       const items = await database.runTransaction(async (transaction) => {
         const review = { note: body.note?.trim() || null, now, patientId: patient.id, readingIds };
         const readings = await reviewReadings(transaction, actor, review);
 
-        if (readings.length !== new Set(readingIds).size) {
+        if (readings.length !== readingIds.length) {
           throw errors.notFound('readingIds contains an id that is not a reading of this patient');
         }
         await recordAuditEvent(transaction, { action: 'readings.reviewed', actor, now, patientId: patient.id });
@@ -82,7 +88,7 @@ export function createReadingRoutes({ clock, database, events }) {
           await recordAuditEvent(transaction, { action: 'readings.corrected', actor, now, patientId: patient.id });
         }
       });
-      events.publishToRecord(patient, { readingId, type: 'reading.updated' });
+      events.publishToRecord(patient, { readingId: storedReading.id, type: 'reading.updated' });
       response.json(await findReading(database, actor, readingId));
     },
   };

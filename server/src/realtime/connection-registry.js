@@ -6,6 +6,7 @@ const listIndexKeys = ({ id, role, teamIds }) => (role === 'clinician' ? [id, ..
 /** The authenticated connections of this instance, indexed by user id and team id. */
 export function createConnectionRegistry() {
   const connectionsByKey = new Map();
+  let revocationCount = 0;
 
   function findByKeys(keys) {
     return [...new Set(keys.flatMap((key) => [...(connectionsByKey.get(key) ?? [])]))];
@@ -18,12 +19,18 @@ export function createConnectionRegistry() {
       }
     },
 
+    countRevocation() {
+      revocationCount += 1;
+    },
+
     findRecipients({ loginId, patient, teamIds, userId }) {
       if (patient) {
         return findByKeys([patient.id, ...patient.teamIds]).filter(({ actor }) => canAccessPatient(actor, patient));
       }
       return findByKeys(teamIds ?? [userId]).filter(({ actor }) => !loginId || actor.loginId === loginId);
     },
+
+    getRevocationCount: () => revocationCount,
 
     remove(connection) {
       for (const key of listIndexKeys(connection.actor)) {

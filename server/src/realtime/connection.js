@@ -41,12 +41,24 @@ export function createConnection(socket, { context, listeners, registry }) {
     sendText(JSON.stringify(frame));
   }
 
+  // A revocation that arrives during the query finds no connection to close, so the query is repeated.
+  async function findCurrentActor(accessToken) {
+    let actor;
+    let revocationCount;
+
+    do {
+      revocationCount = registry.getRevocationCount();
+      actor = await findActor(database, accessToken, clock.now());
+    } while (actor && revocationCount !== registry.getRevocationCount() && socket.readyState === socket.OPEN);
+    return actor;
+  }
+
   async function authenticate(frame) {
     const hasToken = frame.type === 'authenticate' && typeof frame.accessToken === 'string';
-    const actor = hasToken && (await findActor(database, frame.accessToken, clock.now()));
+    const actor = hasToken && (await findCurrentActor(frame.accessToken));
 
     clearTimeout(authenticationTimer);
-    if (!actor) {
+    if (!actor || socket.readyState !== socket.OPEN) {
       socket.close(CLOSE_CODES.unauthenticated);
       return;
     }

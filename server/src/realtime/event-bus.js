@@ -34,6 +34,7 @@ export function createEventBus({ database, databaseUrl, logger }) {
   return {
     /** Closes a user's sockets, or those of one login. A client with a valid login reconnects with its current scope. */
     closeSockets: ({ loginId, userId }) => publish({ close: true, loginId, userId }),
+    isConnected: channel.isConnected,
     on: emitter.on.bind(emitter),
     publishToRecord,
     publishToTeams,

@@ -1,35 +1,111 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as delay } from 'node:timers/promises';
 import pg from 'pg';
 
+import { buildConnectionOptions } from '../database/database.js';
 import { sql } from '../database/sql.js';
 
 const CHANNEL = 'nearwell_events';
 const MAX_NOTIFY_PAYLOAD_BYTES = 7_900;
+const BATCH_INTERVAL_MS = 10;
+const HEARTBEAT_INTERVAL_MS = 10_000;
 const RECONNECT_DELAY_MS = 500;
+// Tells the other instances that this one has failed to send them a message.
+const GAP_MESSAGE = { isGap: true };
+
+function buildNotifyStatement(instanceId, messages) {
+  const payload = JSON.stringify(messages);
+
+  return Buffer.byteLength(payload) <= MAX_NOTIFY_PAYLOAD_BYTES
+    ? sql`SELECT pg_notify(${CHANNEL}, ${instanceId + payload})`
+    : sql`WITH message AS (INSERT INTO realtime_messages (payload) VALUES (${payload}) RETURNING id)
+        SELECT pg_notify(${CHANNEL}, ${instanceId}::text || id) FROM message`;
+}
 
 /**
- * Carries messages, in order, to the other server instances through LISTEN and NOTIFY. Messages sent while a NOTIFY is
- * in flight share the next one. `onGap` is called after a period in which messages may have been missed.
+ * Carries messages, in order, to the other server instances through LISTEN and NOTIFY. It has its own connection, so a
+ * busy pool does not delay it. `onGap` is called whenever this instance may have missed a message.
  */
 export function createNotifyChannel({ database, databaseUrl, logger, onGap, onMessage }) {
   const instanceId = randomUUID();
-  let listener;
+  let client = null;
+  let heartbeatTimer;
   let reconnectTimer;
   let isStopped = false;
+  let hasDroppedMessages = false;
   let pendingMessages = [];
   let sendPromise = Promise.resolve();
   let receivePromise = Promise.resolve();
 
-  async function notifyPendingMessages() {
-    const payload = JSON.stringify(pendingMessages);
+  async function connect() {
+    const newClient = new pg.Client(buildConnectionOptions(databaseUrl));
+
+    newClient.on('error', (error) => disconnect(newClient, error));
+    newClient.on('notification', handleNotification);
+    try {
+      await newClient.connect();
+      await newClient.query(`LISTEN ${CHANNEL}`);
+    } catch (error) {
+      newClient.end();
+      throw error;
+    }
+    if (isStopped) {
+      await newClient.end();
+      return;
+    }
+    client = newClient;
+    heartbeatTimer = setInterval(() => runStatement(sql`SELECT 1`), HEARTBEAT_INTERVAL_MS);
+    if (hasDroppedMessages) {
+      hasDroppedMessages = false;
+      send(GAP_MESSAGE);
+    }
+  }
+
+  function disconnect(failedClient, error) {
+    if (failedClient === client) {
+      logger.warn({ error }, 'realtime connection failed');
+      clearInterval(heartbeatTimer);
+      client = null;
+      failedClient.end();
+      onGap();
+      scheduleReconnect();
+    }
+  }
+
+  function scheduleReconnect() {
+    if (!isStopped) {
+      reconnectTimer = setTimeout(() => connect().catch(scheduleReconnect), RECONNECT_DELAY_MS);
+    }
+  }
+
+  /** Resolves to whether the statement succeeded. A failure replaces the connection. */
+  async function runStatement({ text, values }) {
+    const currentClient = client;
+
+    try {
+      await currentClient?.query(text, values);
+      return currentClient !== null;
+    } catch (error) {
+      disconnect(currentClient, error);
+      return false;
+    }
+  }
+
+  // The first message after an idle period leaves at once; under load, one NOTIFY carries an interval's messages.
+  async function sendPendingMessages() {
+    const statement = buildNotifyStatement(instanceId, pendingMessages);
 
     pendingMessages = [];
-    await database.queryRow(
-      Buffer.byteLength(payload) <= MAX_NOTIFY_PAYLOAD_BYTES
-        ? sql`SELECT pg_notify(${CHANNEL}, ${instanceId + payload})`
-        : sql`WITH message AS (INSERT INTO realtime_messages (payload) VALUES (${payload}) RETURNING id)
-            SELECT pg_notify(${CHANNEL}, ${instanceId}::text || id) FROM message`,
-    );
+    if (!(await runStatement(statement))) {
+      hasDroppedMessages = true;
+    }
+    await delay(BATCH_INTERVAL_MS);
+  }
+
+  function send(message) {
+    if (pendingMessages.push(message) === 1) {
+      sendPromise = sendPromise.then(sendPendingMessages);
+    }
   }
 
   // `body` is a JSON array of messages, or the id of the realtime_messages row that holds one.
@@ -38,7 +114,7 @@ export function createNotifyChannel({ database, databaseUrl, logger, onGap, onMe
       ? body
       : (await database.queryRow(sql`SELECT payload FROM realtime_messages WHERE id = ${body}`)).payload;
 
-    JSON.parse(payload).forEach(onMessage);
+    JSON.parse(payload).forEach((message) => (message.isGap ? onGap() : onMessage(message)));
   }
 
   function handleNotification({ payload }) {
@@ -52,34 +128,16 @@ export function createNotifyChannel({ database, databaseUrl, logger, onGap, onMe
     }
   }
 
-  async function listen() {
-    const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 5_000, keepAlive: true });
-
-    listener = client;
-    client.on('error', (error) => logger.warn({ error }, 'realtime listener failed'));
-    client.on('notification', handleNotification);
-    await client.connect();
-    await client.query(`LISTEN ${CHANNEL}`);
-    client.once('end', scheduleReconnect);
-  }
-
-  function scheduleReconnect() {
-    if (!isStopped) {
-      reconnectTimer = setTimeout(() => listen().then(onGap, scheduleReconnect), RECONNECT_DELAY_MS);
-    }
-  }
-
   return {
-    send(message) {
-      if (pendingMessages.push(message) === 1) {
-        sendPromise = sendPromise.then(notifyPendingMessages).catch((error) => logger.warn({ error }, 'NOTIFY failed'));
-      }
-    },
-    start: listen,
+    isConnected: () => client !== null,
+    send,
+    start: connect,
     async stop() {
       isStopped = true;
       clearTimeout(reconnectTimer);
-      await Promise.all([sendPromise, receivePromise, listener.end()]);
+      clearInterval(heartbeatTimer);
+      await Promise.all([sendPromise, receivePromise]);
+      await client?.end();
     },
   };
 }

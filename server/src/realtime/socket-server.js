@@ -1,5 +1,6 @@
 import { WebSocketServer } from 'ws';
 
+import { listCurrentLogins } from '../auth/logins.js';
 import { createConnectionRegistry } from './connection-registry.js';
 import { CLOSE_CODES, createConnection } from './connection.js';
 
@@ -43,21 +44,47 @@ export function attachSocketServer(httpServer, context, listeners) {
     connections.forEach((connection) => connection.close(CLOSE_CODES.restart));
   }
 
-  function deliverMessage(message) {
-    const text = JSON.stringify(message.event);
+  // An instance can be killed between committing a revocation and publishing it.
+  async function closeOutdatedSockets() {
+    const authenticatedConnections = [...connections.values()].filter((connection) => connection.actor);
+    const loginIds = authenticatedConnections.map(({ actor }) => actor.loginId);
+    const logins = await listCurrentLogins(context.database, loginIds, context.clock.now());
+    const teamIdsByLoginId = new Map(logins.map((login) => [login.id, login.teamIds]));
 
-    for (const connection of registry.findRecipients(message)) {
-      if (message.close) {
-        connection.close(CLOSE_CODES.unauthenticated);
-      } else {
-        connection.sendText(text);
-      }
+    authenticatedConnections
+      .filter(({ actor }) => !actor.teamIds.every((teamId) => teamIdsByLoginId.get(actor.loginId)?.includes(teamId)))
+      .forEach((connection) => connection.close(CLOSE_CODES.unauthenticated));
+  }
+
+  function deliverMessage(message) {
+    const recipients = registry.findRecipients(message);
+
+    if (message.close) {
+      registry.countRevocation();
+      recipients.forEach((connection) => connection.close(CLOSE_CODES.unauthenticated));
+    } else {
+      const text = JSON.stringify(message.event);
+
+      recipients.forEach((connection) => connection.sendText(text));
     }
   }
 
-  const pingTimer = setInterval(pingSockets, PING_INTERVAL_MS);
+  // A socket that could not receive other instances' events would look live and miss flags.
+  function acceptUpgrade(request, socket, head) {
+    server.handleUpgrade(request, socket, head, (webSocket) => {
+      acceptSocket(webSocket);
+      if (!context.events.isConnected()) {
+        webSocket.close(CLOSE_CODES.restart);
+      }
+    });
+  }
 
-  httpServer.on('upgrade', (request, socket, head) => server.handleUpgrade(request, socket, head, acceptSocket));
+  const pingTimer = setInterval(() => {
+    pingSockets();
+    closeOutdatedSockets().catch((error) => context.logger.warn({ error }, 'socket logins could not be checked'));
+  }, PING_INTERVAL_MS);
+
+  httpServer.on('upgrade', acceptUpgrade);
   context.events.on('message', deliverMessage);
   // Reconnecting makes each client authenticate and refetch, which recovers missed events and missed revocations.
   context.events.on('gap', closeAllSockets);
