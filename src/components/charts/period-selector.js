@@ -1,0 +1,19 @@
+import { t } from '../../i18n';
+import { SegmentedControl } from '../segmented-control';
+
+export const DEFAULT_DAY_COUNT = 30;
+
+const OPTIONS = [7, 30, 90].map((count) => ({ label: t('monitoring.chart.dayCount', { count }), value: count }));
+
+/** Chooses the last 7, 30 or 90 days. `getPeriodStart` gives the first instant of a period. */
+export function PeriodSelector({ dayCount, onChange, style }) {
+  return (
+    <SegmentedControl
+      label={t('monitoring.chart.period')}
+      options={OPTIONS}
+      style={style}
+      value={dayCount}
+      onChange={onChange}
+    />
+  );
+}

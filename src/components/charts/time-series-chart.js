@@ -1,0 +1,134 @@
+import moment from 'moment';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { findNearestIndex } from '../../domain/chart-geometry';
+import { computeChartLayout } from '../../domain/chart-layout';
+import { useNow } from '../../hooks/use-now';
+import { t } from '../../i18n';
+import { colors, radii, spacing } from '../../theme';
+import { Stack } from '../layout';
+import { Text } from '../text';
+import { Axes, FlagMarkers, SelectionMarker, Series, SERIES_COLORS, Threshold } from './chart-layers';
+import { ChartLegend } from './chart-legend';
+
+const WIDE_CHART_WIDTH = 520;
+const KEY_OFFSETS = { ArrowLeft: -1, ArrowRight: 1 };
+
+function buildTimeLabels({ from, now, to, width }) {
+  const intervalCount = width >= WIDE_CHART_WIDTH ? 4 : 2;
+  const labels = Array.from({ length: intervalCount + 1 }, (_, index) => {
+    const date = moment(from + ((to - from) * index) / intervalCount);
+
+    return date.isSame(now, 'day') ? t('common.today') : date.format('D MMM');
+  });
+
+  return from === to
+    ? ['', labels[0], '']
+    : labels.map((label, index) => (labels.lastIndexOf(label) === index ? label : ''));
+}
+
+/**
+ * A line chart with a time-proportional axis. Show a list of the same data beside it, for screen readers.
+ * - `points`: `[{ time, values, flags? }]`, oldest first: milliseconds, and one number and boolean per series.
+ * - `describePoint(point)`: the text shown when a point is tapped or reached with the arrow keys.
+ * - `from`, `to`: the time axis in milliseconds; by default the first and last point.
+ * - `thresholds`: `[{ value, label, tone?, isLabelBelow?, isLabelAtEnd? }]`, drawn as dashed lines.
+ * - `axisValues`: values that the axis must include, such as 0. `minStep`: the smallest distance between its ticks.
+ * - `maxGapMs`: points further apart are not joined. `seriesLabels`: the legend, for two series.
+ */
+export function TimeSeriesChart({
+  axisValues = [],
+  describePoint,
+  emptyMessage,
+  height = 220,
+  label,
+  maxGapMs = Infinity,
+  minStep = 1,
+  points,
+  seriesLabels = [],
+  thresholds = [],
+  ...timeAxis
+}) {
+  const now = useNow();
+  const [width, setWidth] = useState(0);
+  const [selection, setSelection] = useState(null);
+  const { from = points[0]?.time ?? now, to = points.at(-1)?.time ?? now } = timeAxis;
+  const layout = computeChartLayout({ axisValues, from, height, maxGapMs, minStep, points, thresholds, to, width });
+  const { plot, series } = layout;
+  const flaggedCoordinates = series.flat().filter(({ isFlagged }) => isFlagged);
+  // The time guards the index, so that a refetch never moves the selection to another point.
+  const selectedIndex = selection && points[selection.index]?.time === selection.time ? selection.index : null;
+
+  function selectPoint(index) {
+    if (points[index]) {
+      setSelection({ index, time: points[index].time });
+    }
+  }
+
+  function handleRelease({ nativeEvent: { locationX, locationY } }) {
+    selectPoint(findNearestIndex(series.flat(), { x: locationX, y: locationY }) % points.length);
+  }
+
+  function handleKeyDown({ key }) {
+    if (key in KEY_OFFSETS) {
+      selectPoint(selectedIndex === null ? points.length - 1 : selectedIndex + KEY_OFFSETS[key]);
+    }
+  }
+
+  return (
+    <Stack gap="sm">
+      <View
+        accessible
+        aria-label={points.length === 0 && emptyMessage ? `${label}. ${emptyMessage}` : label}
+        role="img"
+        style={{ height }}
+        tabIndex={0}
+        onKeyDown={handleKeyDown}
+        onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
+        onResponderRelease={handleRelease}
+        onStartShouldSetResponder={() => true}
+      >
+        <View style={styles.layer}>
+          {width > 0 ? (
+            <Svg aria-hidden height={height} width={width}>
+              <Axes layout={layout} timeLabels={buildTimeLabels({ from, now, to, width })} />
+              {selectedIndex === null ? null : (
+                <SelectionMarker coordinates={series.map((coordinates) => coordinates[selectedIndex])} plot={plot} />
+              )}
+              {series.map((coordinates, index) => (
+                <Series key={index} color={SERIES_COLORS[index]} coordinates={coordinates} plot={plot} />
+              ))}
+              {thresholds.map((threshold) => (
+                <Threshold key={threshold.label} layout={layout} threshold={threshold} />
+              ))}
+              <FlagMarkers coordinates={flaggedCoordinates} />
+            </Svg>
+          ) : null}
+        </View>
+        {points.length === 0 && emptyMessage ? (
+          <View style={[styles.layer, styles.emptyLayer]}>
+            <Text align="center" style={styles.emptyMessage} variant="detail">
+              {emptyMessage}
+            </Text>
+          </View>
+        ) : null}
+      </View>
+      {selectedIndex === null ? null : (
+        <Text align="center" aria-live="polite" style={styles.selection} variant="label">
+          {describePoint(points[selectedIndex])}
+        </Text>
+      )}
+      <ChartLegend hasFlags={flaggedCoordinates.length > 0} seriesLabels={seriesLabels} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  emptyLayer: { alignItems: 'center', justifyContent: 'center', paddingBottom: spacing.lg },
+  emptyMessage: { backgroundColor: colors.surface, padding: spacing.sm },
+  // Touches reach the parent, so their location is relative to the chart.
+  layer: { bottom: 0, left: 0, pointerEvents: 'none', position: 'absolute', right: 0, top: 0 },
+  selection: { backgroundColor: colors.background, borderRadius: radii.field, padding: spacing.sm },
+});
