@@ -1,6 +1,25 @@
-import { Screen } from '../../components';
+import { Row, Screen, SectionHeading, Stack } from '../../components';
+import { AboutSection } from '../../components/settings/about-section';
+import { ProfileCard } from '../../components/settings/profile-card';
+import { SignOutButton } from '../../components/settings/sign-out-button';
+import { useLayout } from '../../hooks/use-layout';
 import { t } from '../../i18n';
 
 export function ClinicianSettingsScreen() {
-  return <Screen isTab title={t('navigation.settings')} />;
+  const { isWide } = useLayout();
+  const Columns = isWide ? Row : Stack;
+
+  return (
+    <Screen isTab actions={<SignOutButton isCompact />} title={t('navigation.settings')}>
+      <Columns align="stretch" gap="xl">
+        <Stack fill={isWide} gap="md">
+          <SectionHeading title={t('settings.profile.title')} />
+          <ProfileCard />
+        </Stack>
+        <Stack fill={isWide} gap="md">
+          <AboutSection hasHelp />
+        </Stack>
+      </Columns>
+    </Screen>
+  );
 }
