@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 import * as v from 'valibot';
 
 const createUrlSchema = (protocols) =>
@@ -45,7 +47,12 @@ const SERVER_ENTRIES = {
     v.transform((value) => value.split(',').map((url) => url.trim())),
     v.everyItem((url) => /^(stun|turns?):\S+$/.test(url), 'must be comma-separated turn:, turns: or stun: URLs'),
   ),
-  WEB_BUILD_DIRECTORY: v.optional(v.string()),
+  WEB_BUILD_DIRECTORY: v.optional(
+    v.pipe(
+      v.string(),
+      v.check((directory) => existsSync(join(directory, 'index.html')), 'must be a directory that contains index.html'),
+    ),
+  ),
 };
 
 export class ConfigError extends Error {}

@@ -76,7 +76,8 @@ export function reviewReadings(database, actor, { note, now, patientId, readingI
     UPDATE readings SET
       reviewed_at = coalesce(reviewed_at, ${now}),
       reviewed_by = coalesce(reviewed_by, ${actor.id}),
-      review_note = CASE WHEN ${note}::text IS NULL OR strpos(review_note, ${note}) > 0 THEN review_note
+      review_note = CASE
+        WHEN ${note}::text IS NULL OR strpos(chr(10) || review_note || chr(10), ${`\n${note}\n`}) > 0 THEN review_note
         ELSE concat_ws(chr(10), review_note, ${note}::text) END
     WHERE patient_id = ${patientId} AND id = ANY (${readingIds})
     RETURNING ${getReadingColumns(actor)}`);

@@ -54,7 +54,7 @@ export function createNotifyChannel({ database, databaseUrl, logger, onGap, onMe
       return;
     }
     client = newClient;
-    heartbeatTimer = setInterval(() => runStatement(sql`SELECT 1`), HEARTBEAT_INTERVAL_MS);
+    heartbeatTimer = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
     if (hasDroppedMessages) {
       hasDroppedMessages = false;
       send(GAP_MESSAGE);
@@ -106,6 +106,11 @@ export function createNotifyChannel({ database, databaseUrl, logger, onGap, onMe
     if (pendingMessages.push(message) === 1) {
       sendPromise = sendPromise.then(sendPendingMessages);
     }
+  }
+
+  // A listening connection sends nothing, so without this it would not notice a failed network.
+  function sendHeartbeat() {
+    sendPromise = sendPromise.then(() => runStatement(sql`SELECT 1`));
   }
 
   // `body` is a JSON array of messages, or the id of the realtime_messages row that holds one.

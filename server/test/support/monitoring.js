@@ -29,3 +29,27 @@ export function postReading(patient, reading) {
 export async function listReadings(user, patient = user) {
   return (await user.strictApi.get(`/patients/${patient.id}/readings?limit=500`)).items;
 }
+
+/** Stores a reading for the group's patient and assignment, and returns it. */
+export function saveReading({ assignment, patient }, fields) {
+  return patient.strictApi.post(`/patients/${patient.id}/readings`, buildReading(assignment, fields));
+}
+
+export function reviewReadings({ clinician, patient }, readings, note) {
+  return clinician.api.post(`/patients/${patient.id}/reading-reviews`, {
+    note,
+    readingIds: readings.map((reading) => reading.id),
+  });
+}
+
+export function updateAssignment({ assignment, clinician }, changes) {
+  return clinician.api.patch(`/measure-assignments/${assignment.id}`, changes);
+}
+
+export async function listAssignments(user, patient = user) {
+  return (await user.strictApi.get(`/patients/${patient.id}/measure-assignments`)).items;
+}
+
+export function markReadingInError(user, reading, reason = 'Typing mistake') {
+  return user.api.post(`/readings/${reading.id}/mark-entered-in-error`, { reason });
+}

@@ -1,0 +1,39 @@
+import { expect, test } from 'vitest';
+
+import { sql } from '../../src/database/sql.js';
+import { runScript } from '../support/instances.js';
+import { setUpTestServer } from '../support/test-server.js';
+
+const server = setUpTestServer();
+
+const createAdmin = (...options) =>
+  runScript(['src/commands/create-admin.js', ...options], { DATABASE_URL: server.databaseUrl });
+
+test('prints, as its last line, an invitation that activates an admin', async () => {
+  const { stdout } = await createAdmin('--email', ' Ada@Example.org', '--name', 'Ada Okoye', '--team', 'Cardiology');
+  const invitation = JSON.parse(stdout.trim().split('\n').at(-1));
+
+  const { user } = await server.strictApi.post('/auth/activate', {
+    ...invitation,
+    newPassword: 'harbour-light-7',
+    termsAccepted: true,
+  });
+
+  expect(user).toMatchObject({ displayName: 'Ada Okoye', email: 'ada@example.org', isAdmin: true, role: 'clinician' });
+});
+
+test('names a missing option', async () => {
+  expect(await createAdmin('--email', 'ben@example.org', '--name', 'Ben Hall')).toMatchObject({
+    exitCode: 1,
+    stderr: expect.stringContaining('--team is required'),
+  });
+});
+
+test('creates no team when the email is taken', async () => {
+  const { clinician } = await server.createCareGroup();
+
+  const result = await createAdmin('--email', clinician.email, '--name', 'Ben Hall', '--team', 'Renal');
+
+  expect(result).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('email belongs to another user') });
+  expect(await server.database.queryRows(sql`SELECT id FROM care_teams WHERE name = 'Renal'`)).toEqual([]);
+});
