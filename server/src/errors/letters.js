@@ -1,1 +1,8 @@
-export const letterErrors = {};
+import { defineError } from './api-error.js';
+
+export const letterErrors = {
+  fileIncomplete: defineError(422, 'file_incomplete', 'This PDF is damaged or incomplete. Save it again and retry.'),
+  fileNotPdf: defineError(422, 'file_not_pdf', 'This file is not a PDF. Save it as a PDF and try again.'),
+  fileTooLarge: defineError(413, 'file_too_large', 'This file is too large. Choose a PDF of up to 10 MB.'),
+  fileUnavailable: defineError(422, 'file_unavailable', 'The PDF is no longer available. Please attach it again.'),
+};

@@ -1,3 +1,11 @@
+import { files } from './files';
+import { PdfView } from './pdf-view';
+import { eraseTemporaryFiles } from './temporary-files';
+
 export function createDocumentServices() {
-  return {};
+  // The system can end the app while a PDF is open.
+  eraseTemporaryFiles('viewing');
+  eraseTemporaryFiles('exporting');
+
+  return { files, PdfView };
 }

@@ -1,3 +1,6 @@
+import { files } from './files';
+import { PdfView } from './pdf-view';
+
 export function createDocumentServices() {
-  return {};
+  return { files, PdfView };
 }

@@ -1,0 +1,43 @@
+import { useCallback, useEffect, useState } from 'react';
+
+import { ErrorState, LoadingState, ScrollBody } from '..';
+import { useRuntime, useServices } from '../../hooks/use-runtime';
+import { fetchBytes } from '../../sync/file-requests';
+
+/** Fills its parent with the PDF that `loadBytes()` resolves to. `loadBytes` must keep its identity across renders. */
+export function PdfDocument({ loadBytes, title }) {
+  const { PdfView } = useServices();
+  const [attemptCount, setAttemptCount] = useState(0);
+  const [result, setResult] = useState(null);
+  const showError = useCallback((error) => setResult({ error }), []);
+
+  useEffect(() => {
+    let isCurrent = true;
+
+    loadBytes().then(
+      (bytes) => isCurrent && setResult({ bytes }),
+      (error) => isCurrent && setResult({ error }),
+    );
+    return () => {
+      isCurrent = false;
+      setResult(null);
+    };
+  }, [attemptCount, loadBytes]);
+
+  if (result?.error) {
+    return (
+      <ScrollBody canRefresh={false}>
+        <ErrorState error={result.error} onRetry={() => setAttemptCount(attemptCount + 1)} />
+      </ScrollBody>
+    );
+  }
+  return result ? <PdfView bytes={result.bytes} title={title} onError={showError} /> : <LoadingState />;
+}
+
+/** A `PdfDocument` of an API path, such as `/resources/ID/pdf`. */
+export function RemotePdfDocument({ path, title }) {
+  const { session } = useRuntime();
+  const loadBytes = useCallback(() => fetchBytes(session, { path }), [path, session]);
+
+  return <PdfDocument loadBytes={loadBytes} title={title} />;
+}
