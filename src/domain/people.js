@@ -32,3 +32,10 @@ export function formatIdentifier(patientIdentifier) {
 export function buildPhoneUrl(phone) {
   return `tel:${phone.replace(/^(\+\d+)\s*\(0\)/, '$1').replace(/[^\d+]/g, '')}`;
 }
+
+/** The user's status, or `expired` for an invited user without a valid invitation. */
+export function getAccessStatus({ invitationExpiresAt, status }, now) {
+  const hasValidInvitation = Date.parse(invitationExpiresAt) > now;
+
+  return status === 'invited' && !hasValidInvitation ? 'expired' : status;
+}

@@ -21,9 +21,10 @@ function mapPaths(screens) {
 }
 
 function buildLinking(screens, tabs) {
-  const config = tabs
-    ? { initialRouteName: ROUTES.tabs, screens: { ...mapPaths(screens), [ROUTES.tabs]: { screens: mapPaths(tabs) } } }
-    : { initialRouteName: ROUTES.signIn, screens: mapPaths(screens) };
+  const config = {
+    initialRouteName: ROUTES.tabs,
+    screens: { ...mapPaths(screens), [ROUTES.tabs]: { screens: mapPaths(tabs) } },
+  };
 
   return { config, prefixes: ['nearwell://'] };
 }
@@ -31,7 +32,8 @@ function buildLinking(screens, tabs) {
 const NAVIGATION_BY_ROLE = {
   clinician: { linking: buildLinking(CLINICIAN_SCREENS, CLINICIAN_TABS), Navigator: ClinicianNavigator },
   patient: { linking: buildLinking(PATIENT_SCREENS, PATIENT_TABS), Navigator: PatientNavigator },
-  signedOut: { linking: buildLinking(AUTH_SCREENS), Navigator: AuthNavigator },
+  // Without linking the address stays as it was requested, and opens after sign-in.
+  signedOut: { Navigator: AuthNavigator },
 };
 
 // A tab's title or a history entry never names a patient.

@@ -21,7 +21,7 @@ export function PatientList({ header, searchText, status }) {
     text || status ? (
       <EmptyState
         icon="account-search-outline"
-        message={t('patients.noMatchMessage')}
+        message={t(text ? 'patients.noMatchMessage' : 'patients.noStatusMatchMessage')}
         title={t('patients.noMatchTitle')}
       />
     ) : (

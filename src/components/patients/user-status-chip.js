@@ -1,4 +1,5 @@
 import { Chip } from '..';
+import { getAccessStatus } from '../../domain/people';
 import { useRuntime } from '../../hooks/use-runtime';
 import { t } from '../../i18n';
 
@@ -10,15 +11,9 @@ const APPEARANCES = {
   revoked: { icon: 'account-off-outline', tone: 'neutral' },
 };
 
-function getDisplayStatus({ invitationEmailStatus, invitationExpiresAt, status }, now) {
-  if (status === 'invited' && Date.parse(invitationExpiresAt) <= now) {
-    return 'expired';
-  }
-  return status === 'invited' && invitationEmailStatus === 'failed' ? 'emailFailed' : status;
-}
-
 export function UserStatusChip({ user }) {
-  const status = getDisplayStatus(user, useRuntime().getNow());
+  const accessStatus = getAccessStatus(user, useRuntime().getNow());
+  const status = accessStatus === 'invited' && user.invitationEmailStatus === 'failed' ? 'emailFailed' : accessStatus;
 
   return <Chip label={t(`patients.statuses.${status}`)} {...APPEARANCES[status]} />;
 }

@@ -7,6 +7,7 @@ import { createCallServices } from './call';
 import { DateTimeInput } from './date-time-input';
 import { createDocumentServices } from './documents';
 import { network } from './network';
+import { printText } from './print-text';
 import { createSecurityServices } from './security';
 
 /** Returns a function that moves the keyboard focus back to where it is now. */
@@ -27,6 +28,7 @@ export function createWebServices() {
     keyboard: { AvoidingView: View, Provider: Fragment },
     network,
     persistence: createBrowserPersistence(),
+    printText,
     ...createCallServices(),
     ...createDocumentServices(),
     ...createSecurityServices(),

@@ -25,6 +25,10 @@ const patientApi = api.injectEndpoints({
       invalidatesTags: [...buildChangeTags('user'), ...buildChangeTags('appointment')],
       query: (userId) => ({ method: 'POST', path: `/users/${userId}/revoke` }),
     }),
+    updatePatient: build.mutation({
+      invalidatesTags: (_patient, _error, { patientId }) => buildChangeTags('user', patientId),
+      query: ({ patientId, ...body }) => ({ body, method: 'PATCH', path: `/patients/${patientId}` }),
+    }),
   }),
 });
 
@@ -34,4 +38,5 @@ export const {
   useListPatientsInfiniteQuery,
   useResendInvitationMutation,
   useRevokeUserMutation,
+  useUpdatePatientMutation,
 } = patientApi;
