@@ -644,6 +644,41 @@ paths:
                 $ref: "#/components/schemas/User"
         default:
           $ref: "#/components/responses/Error"
+    patch:
+      operationId: updatePatient
+      summary: Corrects a patient's details. A changed email is reported to the previous address and ends an open invitation.
+      x-access: clinician
+      parameters:
+        - $ref: "#/components/parameters/PatientId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              minProperties: 1
+              additionalProperties: false
+              properties:
+                displayName:
+                  $ref: "#/components/schemas/Name"
+                dob:
+                  $ref: "#/components/schemas/CalendarDate"
+                email:
+                  $ref: "#/components/schemas/Email"
+                patientIdentifier:
+                  type: string
+                  maxLength: 40
+                phone:
+                  $ref: "#/components/schemas/Phone"
+      responses:
+        "200":
+          description: The patient.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/User"
+        default:
+          $ref: "#/components/responses/Error"
   /users/current:
     get:
       operationId: getCurrentUser
