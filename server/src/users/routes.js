@@ -1,4 +1,5 @@
 import { sharesTeam } from '../access/rules.js';
+import { announceCancellations, cancelUserAppointments } from '../appointments/revocation.js';
 import { recordAuditEvent } from '../audit/record.js';
 import { endUserLogins } from '../auth/logins.js';
 import { errors } from '../errors/index.js';
@@ -68,7 +69,7 @@ export function createUserRoutes(context) {
 
     async revokeUser({ actor, params }, response) {
       const now = clock.now();
-      const revokedUser = await database.runTransaction(async (transaction) => {
+      const { appointments, revokedUser } = await database.runTransaction(async (transaction) => {
         const user = await lockManagedUser(transaction, actor, params.userId);
         const updatedUser = await updateUser(transaction, user.id, { passwordHash: null, status: 'revoked' });
 
@@ -79,11 +80,15 @@ export function createUserRoutes(context) {
         await revokeOpenInvitation(transaction, user.id, now);
         await endUserLogins(transaction, { userId: user.id });
         await auditIfPatient(transaction, user, { action: 'details.revoked', actor, now });
-        return updatedUser;
+        return {
+          appointments: await cancelUserAppointments(transaction, { actor, now, userId: user.id }),
+          revokedUser: updatedUser,
+        };
       });
 
       events.closeSockets({ userId: revokedUser.id });
       events.publishUserUpdate(revokedUser);
+      announceCancellations(context, appointments);
       response.json(revokedUser);
     },
   };
