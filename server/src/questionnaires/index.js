@@ -1,1 +1,6 @@
-export const questionnairesFeature = {};
+import { createAssignmentRoutes } from './assignment-routes.js';
+import { createLibraryRoutes } from './library-routes.js';
+
+export const questionnairesFeature = {
+  createRoutes: (context) => ({ ...createLibraryRoutes(context), ...createAssignmentRoutes(context) }),
+};
