@@ -1,1 +1,3 @@
-export const appointmentsFeature = {};
+import { NotificationTapHandler } from '../../components/notification-tap-handler';
+
+export const appointmentsFeature = { patientComponents: [NotificationTapHandler] };
