@@ -12,10 +12,11 @@ export function ScrollBody({ canRefresh = true, children, style, ...props }) {
   const { gutter, isClinician } = useLayout();
   const refreshControl = useRefreshControl();
   const roleStyle = isClinician ? styles.clinicianBody : styles.centered;
+  const padding = { paddingBottom: gutter, paddingHorizontal: gutter, paddingTop: isClinician ? 0 : gutter };
 
   return (
     <ScrollView
-      contentContainerStyle={[styles.body, { padding: gutter }, roleStyle, style]}
+      contentContainerStyle={[styles.body, padding, roleStyle, style]}
       keyboardShouldPersistTaps="handled"
       refreshControl={canRefresh ? refreshControl : undefined}
       tabIndex={0}
@@ -68,7 +69,7 @@ export function Screen({ bodyProps, children, footer, header, isPlain = false, i
 const styles = StyleSheet.create({
   body: { flexGrow: 1, gap: spacing.md },
   centered: { alignSelf: 'center', maxWidth: sizes.formWidth, width: '100%' },
-  clinicianBody: { gap: spacing.lg, paddingTop: 0 },
+  clinicianBody: { gap: spacing.lg },
   fill: { flex: 1 },
   footer: { backgroundColor: colors.surface, borderTopColor: colors.divider, borderTopWidth: 1 },
   footerContent: { gap: spacing.sm, paddingVertical: spacing.md },

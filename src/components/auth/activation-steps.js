@@ -55,9 +55,8 @@ export function PasswordStep({ form }) {
   );
 }
 
-export function TermsStep({ form }) {
+export function TermsStep() {
   const navigation = useNavigation();
-  const { field, fieldState } = useController({ control: form.control, name: 'termsAccepted' });
 
   return (
     <>
@@ -74,14 +73,21 @@ export function TermsStep({ form }) {
           onPress={() => navigation.navigate(ROUTES.privacyNotice)}
         />
       </Row>
-      <Field error={fieldState.error?.message}>
-        <OptionRow
-          isSelected={field.value}
-          label={t('activation.acceptTerms')}
-          role="checkbox"
-          onPress={() => field.onChange(!field.value)}
-        />
-      </Field>
     </>
+  );
+}
+
+export function TermsCheckbox({ form }) {
+  const { field, fieldState } = useController({ control: form.control, name: 'termsAccepted' });
+
+  return (
+    <Field error={fieldState.error?.message}>
+      <OptionRow
+        isSelected={field.value}
+        label={t('activation.acceptTerms')}
+        role="checkbox"
+        onPress={() => field.onChange(!field.value)}
+      />
+    </Field>
   );
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import * as v from 'valibot';
 
 import { Button, FormError, ProgressBar, Screen, Stack, SubmitButton, Text } from '../../components';
-import { InvitationStep, PasswordStep, TermsStep } from '../../components/auth/activation-steps';
+import { InvitationStep, PasswordStep, TermsCheckbox, TermsStep } from '../../components/auth/activation-steps';
 import { buildRequiredTextSchema, newPasswordSchema } from '../../forms/schemas';
 import { useAppForm } from '../../forms/use-app-form';
 import { useRuntime } from '../../hooks/use-runtime';
@@ -74,6 +74,7 @@ export function ActivationScreen({ navigation }) {
           onPress={() => navigation.popTo(ROUTES.signIn)}
         />
       ) : null}
+      {isLastStep ? <TermsCheckbox form={form} /> : null}
       <SubmitButton form={form} label={t(isLastStep ? 'activation.finish' : 'common.continue')} />
     </>
   );
