@@ -8,6 +8,6 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   testTimeout: 60_000,
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@noble|@notifee|@dr.pogodin|@sentry|@reduxjs|immer|react-redux|standard-navigation))',
+    'node_modules/(?!(@?react-native|@react-navigation|@noble|@notifee|@dr.pogodin|@sentry|@reduxjs|immer|react-redux|standard-navigation|yaml/))',
   ],
 };

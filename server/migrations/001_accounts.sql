@@ -69,7 +69,7 @@ CREATE TABLE audit_events (
   actor_id uuid NOT NULL,
   action text NOT NULL,
   occurred_at timestamptz(3) NOT NULL,
-  PRIMARY KEY (patient_id, id)
+  PRIMARY KEY (patient_id, occurred_at, id)
 );
 
 CREATE FUNCTION reject_audit_change() RETURNS trigger LANGUAGE plpgsql AS $$
