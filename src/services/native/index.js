@@ -11,6 +11,7 @@ import { createNotificationServices } from './notifications';
 import { createPushServices } from './push';
 import { secureStorage } from './secure-storage';
 import { createSecurityServices } from './security';
+import { VideoPlayer } from './video-player';
 
 export function createNativeServices({ apiBaseUrl, sentryDsn }) {
   const notificationServices = createNotificationServices();
@@ -22,6 +23,7 @@ export function createNativeServices({ apiBaseUrl, sentryDsn }) {
     keyboard,
     network: createNetwork(apiBaseUrl),
     persistence: createDevicePersistence({ keyValueStorage: createAsyncStorage('nearwell'), secureStorage }),
+    VideoPlayer,
     ...createCallServices(),
     ...createDocumentServices(),
     ...notificationServices,

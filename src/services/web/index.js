@@ -9,6 +9,7 @@ import { createDocumentServices } from './documents';
 import { network } from './network';
 import { printText } from './print-text';
 import { createSecurityServices } from './security';
+import { VideoPlayer } from './video-player';
 
 /** Returns a function that moves the keyboard focus back to where it is now. */
 function captureFocus() {
@@ -29,6 +30,7 @@ export function createWebServices() {
     network,
     persistence: createBrowserPersistence(),
     printText,
+    VideoPlayer,
     ...createCallServices(),
     ...createDocumentServices(),
     ...createSecurityServices(),
