@@ -4,8 +4,10 @@ import { consumeInvitation, verifyInvitation } from '../invitations/invitations.
 import { findCredentials, findCurrentUser, updateUser } from '../users/queries.js';
 import { normalizeEmail } from '../users/rules.js';
 import { endLogin, findRefreshToken, isSuperseded, rotateTokens, startLogin } from './logins.js';
+import { lockCredentials } from './queries.js';
 import { clearRefreshCookie, readRefreshToken, sendSession } from './refresh-cookie.js';
-import { hashPassword, validateNewPassword, verifyPassword } from './secrets.js';
+import { hashPassword, normalizeCode, validateNewPassword, verifyPassword } from './secrets.js';
+import { createSignInThrottle, createThrottle } from './throttle.js';
 
 function rejectPatientOnWeb({ useCookie }, { role }) {
   if (useCookie && role === 'patient') {
@@ -14,23 +16,64 @@ function rejectPatientOnWeb({ useCookie }, { role }) {
 }
 
 export function createAuthRoutes({ clock, database, events }) {
+  const activationThrottle = createThrottle(database, 'activation');
+  const signInThrottle = createSignInThrottle(database);
+
+  async function checkInvitation({ body, ip }, now) {
+    const invitation = await activationThrottle.limitFailures({ account: normalizeCode(body.code), address: ip }, () =>
+      verifyInvitation(database, body, now),
+    );
+
+    rejectPatientOnWeb(body, invitation);
+    return invitation;
+  }
+
+  function checkCredentials({ body, ip }) {
+    const email = normalizeEmail(body.email);
+
+    return signInThrottle.limitFailures({ account: email, address: ip }, async () => {
+      const credentials = await findCredentials(database, email);
+
+      if (!(await verifyPassword(credentials?.passwordHash, body.password))) {
+        throw errors.credentialsIncorrect('email and password do not match an active user');
+      }
+      rejectPatientOnWeb(body, credentials);
+      return credentials;
+    });
+  }
+
   async function endLoginOfToken({ loginId, userId }) {
     await endLogin(database, loginId);
     events.closeSockets({ loginId, userId });
   }
 
+  async function endLoginOfRequest(request) {
+    const storedToken = await findRefreshToken(database, readRefreshToken(request), clock.now());
+
+    if (storedToken) {
+      await endLoginOfToken(storedToken);
+    }
+  }
+
+  // A browser has one cookie. The login whose token it replaces could no longer be signed out.
+  async function sendNewSession(request, response, session) {
+    if (request.body.useCookie) {
+      await endLoginOfRequest(request);
+    }
+    sendSession(request, response, session);
+  }
+
   return {
-    async verifyInvitation({ body }, response) {
-      rejectPatientOnWeb(body, await verifyInvitation(database, body, clock.now()));
+    async verifyInvitation(request, response) {
+      await checkInvitation(request, clock.now());
       response.status(204).end();
     },
 
     async activateAccount(request, response) {
       const { body } = request;
       const now = clock.now();
-      const invitation = await verifyInvitation(database, body, now);
+      const invitation = await checkInvitation(request, now);
 
-      rejectPatientOnWeb(body, invitation);
       validateNewPassword(body.newPassword);
       if (!body.termsAccepted) {
         throw errors.fieldInvalid('termsAccepted', 'Accept the terms to continue', 'termsAccepted must be true');
@@ -50,21 +93,19 @@ export function createAuthRoutes({ clock, database, events }) {
       });
 
       events.publishUserUpdate(session.user);
-      sendSession(request, response, session);
+      await sendNewSession(request, response, session);
     },
 
     async signIn(request, response) {
-      const { body } = request;
-      const credentials = await findCredentials(database, normalizeEmail(body.email));
+      const credentials = await checkCredentials(request);
+      const tokens = await database.runTransaction(async (transaction) => {
+        if (!(await lockCredentials(transaction, credentials))) {
+          throw errors.credentialsIncorrect('the password or status changed during sign-in');
+        }
+        return startLogin(transaction, credentials, clock.now());
+      });
 
-      if (!(await verifyPassword(credentials?.passwordHash, body.password))) {
-        throw errors.credentialsIncorrect('email and password do not match an active user');
-      }
-      rejectPatientOnWeb(body, credentials);
-
-      const tokens = await database.runTransaction((transaction) => startLogin(transaction, credentials, clock.now()));
-
-      sendSession(request, response, { ...tokens, user: await findCurrentUser(database, credentials.id) });
+      await sendNewSession(request, response, { ...tokens, user: await findCurrentUser(database, credentials.id) });
     },
 
     async refreshSession(request, response) {
@@ -87,11 +128,7 @@ export function createAuthRoutes({ clock, database, events }) {
     },
 
     async signOut(request, response) {
-      const storedToken = await findRefreshToken(database, readRefreshToken(request), clock.now());
-
-      if (storedToken) {
-        await endLoginOfToken(storedToken);
-      }
+      await endLoginOfRequest(request);
       if (request.body.useCookie) {
         clearRefreshCookie(response);
       }

@@ -1,1 +1,4 @@
-export const passwordsFeature = {};
+import { deleteExpiredResets } from './queries.js';
+import { createPasswordRoutes } from './routes.js';
+
+export const passwordsFeature = { createRoutes: createPasswordRoutes, jobs: [deleteExpiredResets] };
