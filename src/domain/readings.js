@@ -1,3 +1,4 @@
+const MAX_UNCONFIRMED_WEIGHT_CHANGE_KG = 5;
 const MEASURE_ICONS = {
   bp: 'heart-pulse',
   custom: 'chart-line',
@@ -53,4 +54,26 @@ export function computeValueFlags({ value1, value2 }, thresholds) {
 /** The provisional flag of a reading that the server has not received. The systolic direction takes precedence. */
 export function computeFlag(values, thresholds) {
   return computeValueFlags(values, thresholds).find((flag) => flag !== 'none') ?? 'none';
+}
+
+export function pickThresholds({ diastolicHighAlert, diastolicLowAlert, highAlert, lowAlert }) {
+  return { diastolicHighAlert, diastolicLowAlert, highAlert, lowAlert };
+}
+
+/** One of notSent, waiting, sent and seen. Only a reading that is still in the queue has a `queueItem`. */
+export function getDeliveryStatus({ queueItem, reviewedAt }) {
+  if (queueItem) {
+    return queueItem.failure ? 'notSent' : 'waiting';
+  }
+  return reviewedAt ? 'seen' : 'sent';
+}
+
+/** Whether the reading counts towards charts, last values and due tasks. */
+export function isValidReading(reading) {
+  return !isEnteredInError(reading) && getDeliveryStatus(reading) !== 'notSent';
+}
+
+export function isLargeWeightChange(weight, previousWeight) {
+  // Compared in tenths, because 77.4 - 72.4 exceeds 5 in floating point.
+  return Math.round(Math.abs(weight - previousWeight) * 10) > MAX_UNCONFIRMED_WEIGHT_CHANGE_KG * 10;
 }

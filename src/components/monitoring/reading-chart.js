@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { getPeriodStart } from '../../domain/chart-geometry';
 import { DAY_MS, formatDayAndTime } from '../../domain/dates';
-import { computeValueFlags, formatReadingWithUnit, isEnteredInError, isFlagged } from '../../domain/readings';
+import { computeValueFlags, formatReadingWithUnit, isFlagged, isValidReading } from '../../domain/readings';
 import { useNow } from '../../hooks/use-now';
 import { t } from '../../i18n';
 import { TimeSeriesChart } from '../charts/time-series-chart';
@@ -39,14 +39,14 @@ function buildPoint(reading) {
   };
 }
 
-/** The last `dayCount` days of `readings`, which may be in any order. Those entered in error are left out. */
+/** The last `dayCount` days of `readings`, which may be in any order. Only valid readings are drawn. */
 export function ReadingChart({ assignment, dayCount, height, readings }) {
   const now = useNow();
   const from = getPeriodStart(now, dayCount);
   const points = useMemo(
     () =>
       readings
-        .filter((reading) => !isEnteredInError(reading))
+        .filter(isValidReading)
         .map(buildPoint)
         .filter(({ time }) => time >= from)
         .sort((first, second) => first.time - second.time),

@@ -1,1 +1,28 @@
-export const home = {};
+export const home = {
+  greetings: {
+    morning: 'Good morning, {{name}}',
+    afternoon: 'Good afternoon, {{name}}',
+    evening: 'Good evening, {{name}}',
+  },
+  recoveryProgress: 'Recovery progress',
+  openRecovery: 'Recovery plan, {{percentage}}% complete',
+  taskCount_one: '1 thing to do',
+  taskCount_other: '{{count}} things to do',
+  add: 'Add',
+  periods: {
+    day: 'Today’s reading',
+    morning: 'Morning reading',
+    afternoon: 'Afternoon or evening reading',
+    week: 'This week’s reading',
+  },
+  upToDate: 'You are up to date',
+  nothingElseDue: 'Nothing else is due today.',
+  dueAtNoon: 'Your next reading is due from 12pm.',
+  loadingTasks: 'Checking what is due',
+  tasksFailed: 'We could not load your tasks',
+  tasksMayBeMissing: 'Something may be due.',
+  waitingTitle_one: '1 reading is waiting to send',
+  waitingTitle_other: '{{count}} readings are waiting to send',
+  waitingMessage_one: 'Your team has not received it yet. Open Nearwell when you are connected and it will send.',
+  waitingMessage_other: 'Your team has not received them yet. Open Nearwell when you are connected and they will send.',
+};

@@ -6,6 +6,10 @@ import { buildChangeTags, buildQueryTags } from './tags';
 
 const buildReadingsRequest = ({ patientId, ...params }) => ({ params, path: `/patients/${patientId}/readings` });
 const getReadingTags = (_result, _error, { patientId }) => buildQueryTags(['reading'], patientId);
+const buildRangeQuery = () => ({
+  providesTags: getReadingTags,
+  query: (filter) => ({ ...buildReadingsRequest(filter), includesAllPages: true }),
+});
 
 export const monitoringApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -14,10 +18,9 @@ export const monitoringApi = api.injectEndpoints({
       query: (patientId) => ({ path: `/patients/${patientId}/measure-assignments` }),
     }),
     listReadings: build.infiniteQuery({ ...buildPagedQuery(buildReadingsRequest), providesTags: getReadingTags }),
-    listReadingsInRange: build.query({
-      providesTags: getReadingTags,
-      query: (filter) => ({ ...buildReadingsRequest(filter), includesAllPages: true }),
-    }),
+    listReadingsInRange: build.query(buildRangeQuery()),
+    // A separate endpoint, because its response replaces the readings in the patient's cache.
+    listReadingsToCache: build.query(buildRangeQuery()),
     markReadingInError: build.mutation({
       invalidatesTags: (reading) => (reading ? buildChangeTags('reading', reading.patientId) : []),
       query: ({ readingId, reason }) => ({
@@ -33,5 +36,6 @@ export const {
   useListMeasureAssignmentsQuery,
   useListReadingsInfiniteQuery,
   useListReadingsInRangeQuery,
+  useListReadingsToCacheQuery,
   useMarkReadingInErrorMutation,
 } = monitoringApi;

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { formatDayAndTime } from '../../domain/dates';
+import { isEnteredInError } from '../../domain/readings';
+import { t } from '../../i18n';
+import { ROUTES } from '../../navigation/routes';
+import { spacing } from '../../theme';
+import { Chip } from '../chip';
+import { Row, Stack } from '../layout';
+import { Text } from '../text';
+import { Touchable } from '../touchable';
+import { DeliveryChip } from './delivery-chip';
+import { FlagChip } from './flag-chip';
+import { ReadingValue } from './reading-value';
+
+/** `today` is a calendar date instead of an instant, so a row renders again only when the day changes. */
+export const ReadingRow = memo(function ReadingRow({ assignment, reading, today }) {
+  const navigation = useNavigation();
+  const params = { assignmentId: assignment.id, readingId: reading.id };
+
+  return (
+    <Touchable style={styles.row} onPress={() => navigation.navigate(ROUTES.readingDetail, params)}>
+      <Stack style={styles.text}>
+        <ReadingValue assignment={assignment} reading={reading} variant="strong" />
+        <Text variant="detail">{formatDayAndTime(reading.takenAt, today)}</Text>
+      </Stack>
+      <Row wrap gap="xs" justify="flex-end" style={styles.chips}>
+        <FlagChip flag={reading.flag} />
+        {isEnteredInError(reading) ? <Chip icon="cancel" label={t('monitoring.inError.status')} /> : null}
+        <DeliveryChip reading={reading} />
+      </Row>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  chips: { flex: 1, minWidth: '45%' },
+  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.md },
+  text: { flexShrink: 1 },
+});
