@@ -57,7 +57,7 @@ function useNextPageRequest({ currentData, fetchNextPage, hasNextPage, isError, 
 }
 
 /** The cached readings of `assignment`, followed by the pages of older ones that `olderQuery` has loaded. */
-export function useMeasureHistory(assignment) {
+export function useMeasureHistory(assignment, { skipsOlder = false } = {}) {
   const cache = useReadingCache();
   const sources = useSelector(selectReadingSources);
   const filter = {
@@ -67,7 +67,7 @@ export function useMeasureHistory(assignment) {
     to: cache.from,
   };
   // Older pages without the cached days would leave an unmarked gap in the list.
-  const olderQuery = useListReadingsInfiniteQuery(cache.isLoaded ? filter : skipToken);
+  const olderQuery = useListReadingsInfiniteQuery(cache.isLoaded && !skipsOlder ? filter : skipToken);
   // `data` keeps the loaded pages on screen while `to` moves at midnight.
   const pages = olderQuery.data?.pages;
 

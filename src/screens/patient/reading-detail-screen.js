@@ -88,13 +88,16 @@ function ReadingContent({ assignment, navigation, reading }) {
   );
 }
 
-function ReadingDetail({ assignment, navigation, params: { isNew, readingId } }) {
+function ReadingDetail({ measure, navigation, params: { isNew, readingId } }) {
+  const { assignment } = measure;
   const dispatch = useDispatch();
   const isFocused = useIsFocused();
-  const { olderQuery, readings } = useMeasureHistory(assignment);
+  const isCached = measure.readings.some(({ id }) => id === readingId);
+  const { olderQuery, readings } = useMeasureHistory(assignment, { skipsOlder: isCached });
   const isFlagUnseen = useSelector(selectUnseenFlagIds).includes(readingId);
   const reading = readings.find(({ id }) => id === readingId);
   const savedTitle = reading?.queueItem?.failure ? t('monitoring.notSentTitle') : t('monitoring.savedTitle');
+  const isOlderLoaded = olderQuery.isSuccess && !olderQuery.isFetching;
 
   useEffect(() => {
     if (isFlagUnseen && isFocused) {
@@ -110,7 +113,7 @@ function ReadingDetail({ assignment, navigation, params: { isNew, readingId } })
       {reading ? (
         <ReadingContent assignment={assignment} navigation={navigation} reading={reading} />
       ) : (
-        <QueryState hasData={olderQuery.isSuccess && !olderQuery.isFetching} query={olderQuery}>
+        <QueryState hasData={isOlderLoaded} query={olderQuery}>
           <EmptyState icon="history" title={t('monitoring.readingUnavailable')} tone="neutral" />
         </QueryState>
       )}
@@ -122,7 +125,7 @@ function ReadingDetail({ assignment, navigation, params: { isNew, readingId } })
 export function ReadingDetailScreen({ navigation, route: { params } }) {
   return (
     <MeasureLoader assignmentId={params.assignmentId}>
-      {({ assignment }) => <ReadingDetail assignment={assignment} navigation={navigation} params={params} />}
+      {(measure) => <ReadingDetail measure={measure} navigation={navigation} params={params} />}
     </MeasureLoader>
   );
 }
