@@ -74,6 +74,6 @@ export function isValidReading(reading) {
 }
 
 export function isLargeWeightChange(weight, previousWeight) {
-  // Compared in tenths, because 77.4 - 72.4 exceeds 5 in floating point.
+  // Compared in tenths, because 64.4 - 59.4 exceeds 5 in floating point.
   return Math.round(Math.abs(weight - previousWeight) * 10) > MAX_UNCONFIRMED_WEIGHT_CHANGE_KG * 10;
 }

@@ -3,6 +3,9 @@ import * as v from 'valibot';
 import { t } from '../i18n';
 import { buildNumberSchema, buildOptionalTextSchema } from './schemas';
 
+// An earlier year is a slip in the picker, such as 0027 for 2027.
+const MIN_YEAR = 2000;
+
 function buildValueSchema(decimalPlaces, min, max) {
   return buildNumberSchema({ decimalPlaces, max, min, rangeMessage: t('monitoring.form.outOfRange', { max, min }) });
 }
@@ -36,6 +39,7 @@ export function buildReadingSchema(assignment, getNow) {
       ['value2'],
     ),
     buildTimeCheck((takenAt) => takenAt !== null, t('common.form.dateTimeRequired')),
+    buildTimeCheck((takenAt) => takenAt === null || takenAt.getFullYear() >= MIN_YEAR, t('monitoring.form.checkYear')),
     buildTimeCheck((takenAt) => takenAt === null || takenAt.getTime() <= getNow(), t('monitoring.form.futureTime')),
   );
 }

@@ -50,6 +50,7 @@ export const monitoring = {
     outOfRange:
       'Enter a number from {{min}} to {{max}}. If this reading is correct, contact your healthcare provider or emergency services.',
     diastolicNotLower: 'The bottom number must be lower than the top number',
+    checkYear: 'Check the year',
     futureTime: 'The time cannot be in the future',
     weightTitle: 'Is {{weight}} right?',
     weightMessage: 'That is more than 5 kg from your last weight of {{weight}}.',
