@@ -28,7 +28,6 @@ export const appointments = {
     changePhoneNumber: 'Change my number',
     addPhoneNumber: 'Add my number',
     preparation: 'How to prepare',
-    notes: 'Notes',
     confirm: 'Confirm appointment',
     confirmed: 'Appointment confirmed',
     keepTime: 'Keep this time',
@@ -69,7 +68,6 @@ export const appointments = {
   reminders: {
     heading: 'Remind me before',
     offsets: { 10080: '1 week', 1440: '1 day', 60: '1 hour' },
-    offsetLabel: 'Remind me {{offset}} before',
     deniedTitle: 'Notifications are turned off',
     deniedMessage:
       'Your reminders will not appear until you allow notifications for Nearwell in your phone’s settings.',
@@ -137,7 +135,8 @@ export const appointments = {
     booked: 'Appointment booked',
     saved: 'Appointment updated',
     closedTitle: 'This appointment can no longer be changed',
-    dayTitle: '{{name}}’s day',
+    otherPatient: 'This appointment is not in this patient’s record',
+    dayTitle: 'That day’s diary',
     dayPrompt: 'Choose a clinician and a date to see what is already booked.',
     dayFree: 'Nothing else is booked.',
     period: '{{start}} to {{end}}',
