@@ -1,7 +1,7 @@
 import moment from 'moment';
 
-const STEP_FACTORS = [1, 2, 4, 5, 10];
-const MAX_INTERVAL_COUNT = 4;
+const STEP_FACTORS = [1, 2, 5, 10];
+const MAX_INTERVAL_COUNT = 5;
 const TRIANGLE_RADIUS = 7;
 
 /** Local midnight at the start of a chart of `dayCount` days that ends today, in milliseconds. */

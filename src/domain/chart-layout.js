@@ -4,8 +4,53 @@ const TOP_INSET = 20;
 const BOTTOM_INSET = 36;
 const POINT_INSET = 8;
 const TICK_CHARACTER_WIDTH = 8;
+const LABEL_CHARACTER_WIDTH = 6.5;
+const LABEL_HEIGHT = 17;
+const LABEL_ANCHOR_RATIOS = { start: 0, end: 1, middle: 0.5 };
+// Relative to covering one point.
+const OVERLAP_COST = 1_000;
 
-/** Places a `TimeSeriesChart` in pixels: its `plot` rectangle, `valueTicks`, `scaleY` and each series' coordinates. */
+const isInside = (value, start, end) => value > start && value < end;
+
+/** The boxes that a threshold's label may occupy, in order of preference. */
+function listLabelBoxes({ label, y }, plot) {
+  const width = label.length * LABEL_CHARACTER_WIDTH;
+
+  return [y - LABEL_HEIGHT, y].flatMap((top) =>
+    Object.entries(LABEL_ANCHOR_RATIOS).map(([anchor, ratio]) => {
+      const x = plot.left + ratio * (plot.right - plot.left);
+      const left = x - ratio * width;
+
+      return { anchor, bottom: top + LABEL_HEIGHT, left, right: left + width, top, x };
+    }),
+  );
+}
+
+/** Gives each threshold the `labelBox` that covers the fewest points, lines and other labels. */
+function placeLabels(thresholds, coordinates, plot) {
+  const placedBoxes = [];
+
+  function computeCost({ bottom, left, right, top }) {
+    const overlaps = [
+      ...thresholds.filter(({ y }) => isInside(y, top + 2, bottom - 2)),
+      ...placedBoxes.filter((box) => box.left < right && box.right > left && box.top < bottom && box.bottom > top),
+    ];
+    const coveredPoints = coordinates.filter(({ x, y }) => isInside(x, left, right) && isInside(y, top, bottom));
+
+    return overlaps.length * OVERLAP_COST + coveredPoints.length;
+  }
+
+  return thresholds.map((threshold) => {
+    const boxes = listLabelBoxes(threshold, plot);
+    const costs = boxes.map(computeCost);
+    const labelBox = boxes[costs.indexOf(Math.min(...costs))];
+
+    placedBoxes.push(labelBox);
+    return { ...threshold, labelBox };
+  });
+}
+
+/** Places a `TimeSeriesChart` in pixels: its `plot` rectangle, axis, thresholds and each series' coordinates. */
 export function computeChartLayout({ axisValues, from, height, maxGapMs, minStep, points, thresholds, to, width }) {
   const values = [...points.flatMap((point) => point.values), ...thresholds.map(({ value }) => value), ...axisValues];
   const valueTicks = computeTicks(values, minStep);
@@ -26,6 +71,13 @@ export function computeChartLayout({ axisValues, from, height, maxGapMs, minStep
       y: scaleY(point.values[seriesIndex]),
     })),
   );
+  const thresholdLines = thresholds.map((threshold) => ({ ...threshold, y: scaleY(threshold.value) }));
 
-  return { plot, scaleY, series, valueTicks: values.length > 0 ? valueTicks : [] };
+  return {
+    plot,
+    scaleY,
+    series,
+    thresholds: placeLabels(thresholdLines, series.flat(), plot),
+    valueTicks: values.length > 0 ? valueTicks : [],
+  };
 }

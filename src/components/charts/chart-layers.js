@@ -45,24 +45,11 @@ export function Axes({ layout: { plot, scaleY, valueTicks }, timeLabels }) {
   );
 }
 
-export function Threshold({ layout: { plot, scaleY }, threshold }) {
-  const { isLabelAtEnd, isLabelBelow, label, tone = 'warning', value } = threshold;
-  const y = scaleY(value);
-  const textProps = {
-    ...FONT_PROPS,
-    textAnchor: isLabelAtEnd ? 'end' : 'start',
-    x: isLabelAtEnd ? plot.right - 2 : plot.left + 2,
-    y: isLabelBelow ? y + 14 : y - 5,
-  };
-
+export function Threshold({ plot, threshold: { label, labelBox, tone = 'warning', y } }) {
   return (
     <G>
       <Line stroke={colors[tone]} strokeDasharray={[4, 4]} x1={plot.left} x2={plot.right} y1={y} y2={y} />
-      {/* An outline keeps the label legible where a series crosses it. */}
-      <SvgText {...textProps} fill={colors.surface} stroke={colors.surface} strokeLinejoin="round" strokeWidth={4}>
-        {label}
-      </SvgText>
-      <SvgText {...textProps} fill={colors[tone]}>
+      <SvgText {...FONT_PROPS} fill={colors[tone]} textAnchor={labelBox.anchor} x={labelBox.x} y={labelBox.bottom - 4}>
         {label}
       </SvgText>
     </G>

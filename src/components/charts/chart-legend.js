@@ -1,4 +1,7 @@
+import { StyleSheet } from 'react-native';
+
 import { t } from '../../i18n';
+import { spacing } from '../../theme';
 import { Icon } from '../icon';
 import { Row } from '../layout';
 import { Text } from '../text';
@@ -11,7 +14,7 @@ export function ChartLegend({ hasFlags, seriesLabels }) {
   ];
 
   return entries.length > 0 ? (
-    <Row wrap gap="md">
+    <Row wrap style={styles.legend}>
       {entries.map(({ color, icon, label }) => (
         <Row key={label} gap="xs">
           <Icon color={color} name={icon} size={10} />
@@ -21,3 +24,5 @@ export function ChartLegend({ hasFlags, seriesLabels }) {
     </Row>
   ) : null;
 }
+
+const styles = StyleSheet.create({ legend: { columnGap: spacing.md } });

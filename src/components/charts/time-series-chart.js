@@ -34,7 +34,7 @@ function buildTimeLabels({ from, now, to, width }) {
  * - `points`: `[{ time, values, flags? }]`, oldest first: milliseconds, and one number and boolean per series.
  * - `describePoint(point)`: the text shown when a point is tapped or reached with the arrow keys.
  * - `from`, `to`: the time axis in milliseconds; by default the first and last point.
- * - `thresholds`: `[{ value, label, tone?, isLabelBelow?, isLabelAtEnd? }]`, drawn as dashed lines.
+ * - `thresholds`: `[{ value, label, tone? }]`, drawn as dashed lines.
  * - `axisValues`: values that the axis must include, such as 0. `minStep`: the smallest distance between its ticks.
  * - `maxGapMs`: points further apart are not joined. `seriesLabels`: the legend, for two series.
  */
@@ -42,7 +42,7 @@ export function TimeSeriesChart({
   axisValues = [],
   describePoint,
   emptyMessage,
-  height = 220,
+  height = 240,
   label,
   maxGapMs = Infinity,
   minStep = 1,
@@ -94,14 +94,14 @@ export function TimeSeriesChart({
           {width > 0 ? (
             <Svg aria-hidden height={height} width={width}>
               <Axes layout={layout} timeLabels={buildTimeLabels({ from, now, to, width })} />
+              {layout.thresholds.map((threshold) => (
+                <Threshold key={threshold.label} plot={plot} threshold={threshold} />
+              ))}
               {selectedIndex === null ? null : (
                 <SelectionMarker coordinates={series.map((coordinates) => coordinates[selectedIndex])} plot={plot} />
               )}
               {series.map((coordinates, index) => (
                 <Series key={index} color={SERIES_COLORS[index]} coordinates={coordinates} plot={plot} />
-              ))}
-              {thresholds.map((threshold) => (
-                <Threshold key={threshold.label} layout={layout} threshold={threshold} />
               ))}
               <FlagMarkers coordinates={flaggedCoordinates} />
             </Svg>

@@ -2,28 +2,27 @@ import { useMemo } from 'react';
 
 import { getPeriodStart } from '../../domain/chart-geometry';
 import { DAY_MS, formatDayAndTime } from '../../domain/dates';
-import { computeValueFlags, formatReadingWithUnit, isFlagged, isValidReading } from '../../domain/readings';
+import {
+  computeValueFlags,
+  formatReadingWithUnit,
+  isFlagged,
+  isValidReading,
+  pickThresholds,
+} from '../../domain/readings';
 import { useNow } from '../../hooks/use-now';
 import { t } from '../../i18n';
 import { TimeSeriesChart } from '../charts/time-series-chart';
 
 const AXIS_VALUES = { pain: [0, 10], spo2: [100] };
 const MAX_GAP_DAYS = { daily: 7, twice_daily: 7, weekly: 21 };
-const THRESHOLD_LAYOUTS = {
-  highAlert: {},
-  lowAlert: { isLabelBelow: true },
-  diastolicHighAlert: { isLabelAtEnd: true },
-  diastolicLowAlert: { isLabelAtEnd: true, isLabelBelow: true },
-};
 
 function listThresholds(assignment) {
-  return Object.entries(THRESHOLD_LAYOUTS)
-    .filter(([name]) => assignment[name] != null)
-    .map(([name, layout]) => {
-      const value = assignment[name];
+  // A low systolic threshold lies among the diastolic values, so its label names the series.
+  const getLabelKey = (name) => (name === 'lowAlert' && assignment.type === 'bp' ? 'systolicLowAlert' : name);
 
-      return { ...layout, label: t(`monitoring.chart.${name}`, { value }), value };
-    });
+  return Object.entries(pickThresholds(assignment))
+    .filter(([, value]) => value != null)
+    .map(([name, value]) => ({ label: t(`monitoring.chart.${getLabelKey(name)}`, { value }), value }));
 }
 
 // A reading carries the thresholds that flagged it, so the marker is on the value that was outside them.
@@ -55,10 +54,9 @@ export function ReadingChart({ assignment, dayCount, height, readings }) {
 
   function describePoint({ reading }) {
     const flagLabels = isFlagged(reading) ? [t(`monitoring.flags.${reading.flag}`)] : [];
+    const value = [formatReadingWithUnit(reading, assignment), ...flagLabels].join(' · ');
 
-    return [formatReadingWithUnit(reading, assignment), ...flagLabels, formatDayAndTime(reading.takenAt, now)].join(
-      ' · ',
-    );
+    return `${value}\n${formatDayAndTime(reading.takenAt, now)}`;
   }
 
   return (

@@ -26,7 +26,7 @@ export const ReadingRow = memo(function ReadingRow({ assignment, reading, today 
         <ReadingValue assignment={assignment} reading={reading} variant="strong" />
         <Text variant="detail">{formatDayAndTime(reading.takenAt, today)}</Text>
       </Stack>
-      <Row wrap gap="xs" justify="flex-end" style={styles.chips}>
+      <Row wrap gap="xs" style={styles.chips}>
         <FlagChip flag={reading.flag} />
         {isEnteredInError(reading) ? <Chip icon="cancel" label={t('monitoring.inError.status')} /> : null}
         <DeliveryChip reading={reading} />
@@ -36,7 +36,15 @@ export const ReadingRow = memo(function ReadingRow({ assignment, reading, today 
 });
 
 const styles = StyleSheet.create({
-  chips: { flex: 1, minWidth: '45%' },
-  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.md },
+  chips: { flexShrink: 1 },
+  row: {
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: spacing.xs,
+    paddingVertical: spacing.md,
+  },
   text: { flexShrink: 1 },
 });

@@ -8,8 +8,10 @@ export function ReadingValue({ assignment, reading, variant = 'value' }) {
   const isInError = isEnteredInError(reading);
 
   return (
-    <Text color={isInError ? 'textSecondary' : 'text'} style={isInError ? styles.inError : null} variant={variant}>
-      {formatReadingValue(reading, assignment)}
+    <Text variant={variant}>
+      <Text color={isInError ? 'textSecondary' : 'text'} style={isInError ? styles.inError : null} variant={variant}>
+        {formatReadingValue(reading, assignment)}
+      </Text>
       <Text variant="detail">{` ${assignment.unit}`}</Text>
     </Text>
   );

@@ -89,6 +89,7 @@ export const monitoring = {
     outsideRange: 'Outside range',
     highAlert: 'Alert above {{value}}',
     lowAlert: 'Alert below {{value}}',
+    systolicLowAlert: 'Systolic below {{value}}',
     diastolicHighAlert: 'Diastolic above {{value}}',
     diastolicLowAlert: 'Diastolic below {{value}}',
   },

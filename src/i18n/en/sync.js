@@ -13,7 +13,7 @@ export const sync = {
   dismissTitle: 'Dismiss without sending?',
   dismissMessage: '“{{title}}” will be removed from this phone, and your team will not receive it.',
   emptyTitle: 'Nothing needs your attention',
-  emptyMessage: 'Everything saved on this phone has been sent.',
+  emptyMessage: 'Nothing is waiting to send.',
   pendingMessage_one: '1 entry is waiting to send.',
   pendingMessage_other: '{{count}} entries are waiting to send.',
   unreadableTitle: 'Some saved entries could not be read',

@@ -11,9 +11,12 @@ import { GoalsCard } from '../../components/self-management/goals-card';
 import { NotSentNotice } from '../../components/sync/not-sent-notice';
 import { sizes, spacing } from '../../theme';
 
+// Not in the StyleSheet: on the web, the body's inline padding would override a class.
+const BODY_STYLE = { gap: 0, maxWidth: '100%', padding: 0 };
+
 export function HomeScreen() {
   return (
-    <Screen isTab bodyProps={{ style: styles.body }} header={<HomeBar />}>
+    <Screen isTab bodyProps={{ style: BODY_STYLE }} header={<HomeBar />}>
       <HomeGreeting />
       <Stack gap="md" style={styles.content}>
         <UnseenFlagNotices />
@@ -29,6 +32,5 @@ export function HomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  body: { gap: 0, maxWidth: '100%', padding: 0 },
   content: { alignSelf: 'center', maxWidth: sizes.formWidth, padding: spacing.lg, width: '100%' },
 });

@@ -7,7 +7,6 @@ import {
   Button,
   Card,
   CareTeamContact,
-  Divider,
   EmptyState,
   Notice,
   QueryState,
@@ -31,7 +30,7 @@ import { flagSeen, selectUnseenFlagIds } from '../../store/monitoring-slice';
 
 function ReadingCard({ assignment, now, reading }) {
   return (
-    <Card gap="md">
+    <Card>
       <Row wrap gap="sm" justify="space-between">
         <Stack style={styles.value}>
           <ReadingValue assignment={assignment} reading={reading} />
@@ -39,15 +38,6 @@ function ReadingCard({ assignment, now, reading }) {
         </Stack>
         <FlagChip flag={reading.flag} />
       </Row>
-      {reading.note ? (
-        <>
-          <Divider />
-          <Stack>
-            <Text variant="label">{t('monitoring.note')}</Text>
-            <Text selectable>{reading.note}</Text>
-          </Stack>
-        </>
-      ) : null}
     </Card>
   );
 }
@@ -78,6 +68,12 @@ function ReadingContent({ assignment, navigation, reading }) {
       ) : null}
       <DeliverySteps now={now} reading={reading} />
       {needsNotice ? <CareTeamContact /> : null}
+      {reading.note ? (
+        <Card>
+          <Text variant="label">{t('monitoring.note')}</Text>
+          <Text selectable>{reading.note}</Text>
+        </Card>
+      ) : null}
       {isValidReading(reading) ? (
         <Button label={t('monitoring.inError.open')} variant="text" onPress={() => setIsMarking(true)} />
       ) : null}
