@@ -29,7 +29,10 @@ export function createViteConfig({ name, port, root }) {
     cacheDir: join(PROJECT_DIRECTORY, 'node_modules/.vite', name),
     clearScreen: false,
     define: { __DEV__: JSON.stringify(mode === 'development'), global: 'globalThis' },
-    optimizeDeps: { rolldownOptions: { moduleTypes: MODULE_TYPES, resolve: { extensions: EXTENSIONS } } },
+    optimizeDeps: {
+      include: ['react/jsx-runtime'],
+      rolldownOptions: { moduleTypes: MODULE_TYPES, resolve: { extensions: EXTENSIONS } },
+    },
     plugins: [jsxPlugin],
     resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions: EXTENSIONS },
     root,

@@ -18,5 +18,6 @@ export const accountErrors = {
   lastAdmin: defineError(409, 'last_admin', 'A team needs at least one admin. Make someone else an admin first.'),
   patientOnWeb: defineError(403, 'patient_on_web', 'This page is for care teams. Please use the app on your phone.'),
   refreshRefused: defineError(401, 'refresh_refused', 'Please sign in again.'),
+  teamUnstaffed: defineFieldError(409, 'team_unstaffed', 'teamId', 'Nobody in this team has set up Nearwell yet'),
   userAlreadyActive: defineError(409, 'user_already_active', 'This person has already set up their account.'),
 };

@@ -62,7 +62,7 @@ export const patients = {
     revokeTitle: 'Revoke access for {{name}}?',
     revokeMessages: {
       patient: 'They are signed out at once and their future appointments are cancelled. Their record is kept.',
-      clinician: 'They are signed out at once and can no longer see any patient.',
+      clinician: 'They are signed out at once, and their future appointments with patients are cancelled.',
     },
     revokeConfirmed: 'Access revoked',
   },

@@ -1,1 +1,55 @@
-export const team = {};
+export const team = {
+  details: {
+    edit: 'Edit details',
+    title: 'Team details',
+    intro: 'Patients see these on Help and beside every out-of-range reading.',
+    name: 'Team name',
+    nameRequired: 'Enter the team’s name',
+    phone: 'Phone',
+    phoneRequired: 'Enter the number that patients should call',
+    monitoringHours: 'Monitoring hours',
+    monitoringHoursHint: 'For example, Monday to Friday, 9am to 5pm',
+    monitoringHoursRequired: 'Enter when the team checks readings',
+    saved: 'Team details saved',
+    missingTitle: 'Add your phone number and hours',
+    missingMessage: 'Until you do, a patient with an out-of-range reading has no number to call.',
+    add: 'Add team details',
+  },
+  clinicians: {
+    title: 'Clinicians',
+    invite: 'Invite clinician',
+    you: '{{name}} (you)',
+    admin: 'Admin',
+    role: 'Role',
+    roles: {
+      clinician: { label: 'Clinician', description: 'Sees and cares for the team’s patients' },
+      admin: { label: 'Admin', description: 'Also manages the team and its library' },
+    },
+    promote: 'Make admin',
+    promoteTitle: 'Make {{name}} an admin?',
+    promoteMessage: 'They will be able to invite and revoke clinicians, transfer patients and edit the library.',
+    demote: 'Remove admin',
+    demoteTitle: 'Remove admin from {{name}}?',
+    demoteMessage: 'They will still see the team’s patients.',
+    roleChanged: 'Role changed',
+  },
+  patientTeams: {
+    title: 'Care teams',
+    destination: 'Team',
+    destinationRequired: 'Choose a team',
+    noOtherTeam: 'There is no other team to choose.',
+    add: {
+      action: 'Add to another team',
+      message: 'Both teams will see the whole record and its flags.',
+      submit: 'Add to team',
+      confirmed: 'Added to {{name}}',
+    },
+    transfer: {
+      action: 'Transfer',
+      message:
+        'Your team will lose access to this record, and its future appointments are cancelled. Unreviewed flags move to the new team.',
+      submit: 'Transfer patient',
+      confirmed: 'Transferred to {{name}}',
+    },
+  },
+};

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Screen, SegmentedControl, Stack, TabStrip } from '../../components';
+import { Screen, Stack, TabStrip } from '../../components';
 import { questionnaireLibraryTab } from '../../components/questionnaires/questionnaire-library-tab';
 import { recoveryLibraryTab } from '../../components/recovery/recovery-library-tab';
 import { resourceLibraryTab } from '../../components/resources/resource-library-tab';
+import { TeamSelector, useTeam } from '../../components/team/team-selector';
 import { useLayout } from '../../hooks/use-layout';
 import { useUser } from '../../hooks/use-user';
 import { t } from '../../i18n';
@@ -18,9 +19,9 @@ const TABS = [
 
 export function LibraryScreen({ navigation, route: { params } }) {
   const { gutter } = useLayout();
-  const { isAdmin, teams } = useUser();
+  const { isAdmin } = useUser();
   const tab = TABS.find(({ value }) => value === params?.tab) ?? TABS[0];
-  const team = teams.find(({ id }) => id === params?.teamId) ?? teams[0];
+  const team = useTeam(params?.teamId);
 
   return (
     <Screen
@@ -30,14 +31,7 @@ export function LibraryScreen({ navigation, route: { params } }) {
       title={t('navigation.library')}
     >
       <Stack gap="md" style={[styles.tabs, { marginHorizontal: gutter }]}>
-        {teams.length > 1 ? (
-          <SegmentedControl
-            label={t('navigation.team')}
-            options={teams.map(({ id, name }) => ({ label: name, value: id }))}
-            value={team.id}
-            onChange={(teamId) => navigation.setParams({ teamId })}
-          />
-        ) : null}
+        <TeamSelector teamId={team.id} onChange={(teamId) => navigation.setParams({ teamId })} />
         <TabStrip
           label={t('navigation.library')}
           options={TABS}
