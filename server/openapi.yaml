@@ -1811,6 +1811,569 @@ paths:
                 $ref: "#/components/schemas/RecoveryPlan"
         default:
           $ref: "#/components/responses/Error"
+  /resources:
+    post:
+      operationId: createResource
+      summary: Adds a resource to a team's library. An article needs `body`, a video `fileUrl` and a PDF `fileId`.
+      x-access: admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - teamId
+                - title
+                - kind
+              additionalProperties: false
+              properties:
+                teamId:
+                  $ref: "#/components/schemas/Id"
+                kind:
+                  $ref: "#/components/schemas/ResourceKind"
+                title:
+                  $ref: "#/components/schemas/Name"
+                body:
+                  type: string
+                  maxLength: 50000
+                  nullable: true
+                fileUrl:
+                  type: string
+                  maxLength: 2000
+                  nullable: true
+                fileId:
+                  $ref: "#/components/schemas/Id"
+      responses:
+        "201":
+          description: The resource.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Resource"
+        default:
+          $ref: "#/components/responses/Error"
+    get:
+      operationId: listResources
+      summary: The library of one team, or of all the user's teams, by title and without `body`.
+      x-access: clinician
+      parameters:
+        - name: teamId
+          in: query
+          schema:
+            $ref: "#/components/schemas/Id"
+        - name: search
+          in: query
+          allowReserved: true
+          schema:
+            type: string
+            maxLength: 200
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A list of resources.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Resource"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /resources/{resourceId}:
+    parameters:
+      - name: resourceId
+        in: path
+        required: true
+        schema:
+          $ref: "#/components/schemas/Id"
+    get:
+      operationId: getResource
+      summary: A resource of the clinician's library, or one assigned to a patient whose record the user can access.
+      x-access: user
+      responses:
+        "200":
+          description: The resource.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Resource"
+        default:
+          $ref: "#/components/responses/Error"
+    put:
+      operationId: updateResource
+      summary: Replaces the content, also for the patients who have it. A stale `version` answers 409.
+      x-access: admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - title
+              additionalProperties: false
+              properties:
+                title:
+                  $ref: "#/components/schemas/Name"
+                body:
+                  type: string
+                  maxLength: 50000
+                  nullable: true
+                fileUrl:
+                  type: string
+                  maxLength: 2000
+                  nullable: true
+                fileId:
+                  $ref: "#/components/schemas/Id"
+                version:
+                  type: integer
+                  minimum: 1
+      responses:
+        "200":
+          description: The resource.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Resource"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: removeResource
+      summary: Deletes the resource and its PDF, and withdraws it from every patient.
+      x-access: admin
+      responses:
+        "204":
+          description: Deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /resources/{resourceId}/pdf:
+    parameters:
+      - name: resourceId
+        in: path
+        required: true
+        schema:
+          $ref: "#/components/schemas/Id"
+    get:
+      operationId: getResourcePdf
+      summary: The file of a PDF resource.
+      x-access: user
+      responses:
+        "200":
+          description: The PDF.
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/Error"
+  /patients/{patientId}/resources:
+    parameters:
+      - $ref: "#/components/parameters/PatientId"
+    post:
+      operationId: assignResources
+      summary: Assigns library resources, up to 50 per patient, and returns all of the patient's. Repeats are ignored.
+      x-access: clinician
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - resourceIds
+              additionalProperties: false
+              properties:
+                resourceIds:
+                  type: array
+                  minItems: 1
+                  maxItems: 50
+                  items:
+                    $ref: "#/components/schemas/Id"
+      responses:
+        "201":
+          description: A list of resources.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Resource"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+    get:
+      operationId: listAssignedResources
+      summary: All of the patient's resources with `body`, latest assignment first.
+      x-access: user
+      x-audit: self_management.viewed
+      responses:
+        "200":
+          description: A list of resources.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Resource"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /patients/{patientId}/resources/{resourceId}:
+    parameters:
+      - $ref: "#/components/parameters/PatientId"
+      - name: resourceId
+        in: path
+        required: true
+        schema:
+          $ref: "#/components/schemas/Id"
+    delete:
+      operationId: unassignResource
+      summary: Withdraws the resource from this patient. Idempotent.
+      x-access: clinician
+      responses:
+        "204":
+          description: Not assigned any more.
+        default:
+          $ref: "#/components/responses/Error"
+  /patients/{patientId}/resources/{resourceId}/mark-opened:
+    parameters:
+      - $ref: "#/components/parameters/PatientId"
+      - name: resourceId
+        in: path
+        required: true
+        schema:
+          $ref: "#/components/schemas/Id"
+    post:
+      operationId: markResourceOpened
+      summary: Sets `openedAt` the first time. Idempotent.
+      x-access: patient
+      responses:
+        "204":
+          description: Marked.
+        default:
+          $ref: "#/components/responses/Error"
+  /patients/{patientId}/goals:
+    parameters:
+      - $ref: "#/components/parameters/PatientId"
+    post:
+      operationId: createGoal
+      summary: Creates a goal with a daily target. A replay with the same `id` returns the stored goal.
+      x-access: user
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - label
+                - target
+                - unit
+              additionalProperties: false
+              properties:
+                id:
+                  $ref: "#/components/schemas/Id"
+                label:
+                  $ref: "#/components/schemas/Name"
+                target:
+                  type: number
+                  minimum: 0.01
+                  maximum: 1000000
+                unit:
+                  type: string
+                  maxLength: 30
+                  pattern: \S
+                decimalPlaces:
+                  type: integer
+                  enum:
+                    - 0
+                    - 2
+                  description: By default 0 for an integer target, otherwise 2.
+      responses:
+        "200":
+          description: The goal.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Goal"
+        "201":
+          description: The goal.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Goal"
+        default:
+          $ref: "#/components/responses/Error"
+    get:
+      operationId: listGoals
+      summary: The patient's goals, oldest first. An ended goal is listed only when it has entries.
+      x-access: user
+      x-audit: self_management.viewed
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of goals.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Goal"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /goals/{goalId}:
+    parameters:
+      - name: goalId
+        in: path
+        required: true
+        schema:
+          $ref: "#/components/schemas/Id"
+    patch:
+      operationId: updateGoal
+      summary: Changes, ends or restarts a goal. A patient may change only a goal that they created.
+      x-access: user
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              minProperties: 1
+              additionalProperties: false
+              properties:
+                label:
+                  $ref: "#/components/schemas/Name"
+                target:
+                  type: number
+                  minimum: 0.01
+                  maximum: 1000000
+                active:
+                  type: boolean
+      responses:
+        "200":
+          description: The goal.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Goal"
+        default:
+          $ref: "#/components/responses/Error"
+  /goals/{goalId}/entries:
+    parameters:
+      - name: goalId
+        in: path
+        required: true
+        schema:
+          $ref: "#/components/schemas/Id"
+    get:
+      operationId: listGoalEntries
+      summary: The goal's entries up to the date `to`, latest first.
+      x-access: user
+      parameters:
+        - name: to
+          in: query
+          schema:
+            $ref: "#/components/schemas/EntryDate"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of entries.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/GoalEntry"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /goals/{goalId}/entries/{date}:
+    parameters:
+      - name: goalId
+        in: path
+        required: true
+        schema:
+          $ref: "#/components/schemas/Id"
+      - name: date
+        in: path
+        required: true
+        schema:
+          $ref: "#/components/schemas/EntryDate"
+    put:
+      operationId: saveGoalEntry
+      summary: Stores or replaces the total of one date. Idempotent.
+      x-access: patient
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - value
+              additionalProperties: false
+              properties:
+                value:
+                  type: number
+                  minimum: 0
+                  maximum: 1000000
+                enteredOffline:
+                  type: boolean
+      responses:
+        "200":
+          description: The entry.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GoalEntry"
+        "201":
+          description: The entry.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GoalEntry"
+        default:
+          $ref: "#/components/responses/Error"
+  /patients/{patientId}/diary-entries:
+    parameters:
+      - $ref: "#/components/parameters/PatientId"
+    get:
+      operationId: listDiaryEntries
+      summary: The symptom diary up to the date `to`, latest first.
+      x-access: user
+      x-audit: self_management.viewed
+      parameters:
+        - name: to
+          in: query
+          schema:
+            $ref: "#/components/schemas/EntryDate"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of entries.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/DiaryEntry"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /patients/{patientId}/diary-entries/{entryId}:
+    parameters:
+      - $ref: "#/components/parameters/PatientId"
+      - name: entryId
+        in: path
+        required: true
+        schema:
+          $ref: "#/components/schemas/Id"
+    put:
+      operationId: saveDiaryEntry
+      summary: Stores or replaces the entry with this client-made id. Idempotent.
+      x-access: patient
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - date
+                - severity
+              additionalProperties: false
+              properties:
+                date:
+                  $ref: "#/components/schemas/EntryDate"
+                symptoms:
+                  type: array
+                  maxItems: 20
+                  items:
+                    $ref: "#/components/schemas/Name"
+                severity:
+                  type: integer
+                  minimum: 0
+                  maximum: 10
+                text:
+                  type: string
+                  maxLength: 5000
+                enteredOffline:
+                  type: boolean
+      responses:
+        "200":
+          description: The entry.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DiaryEntry"
+        "201":
+          description: The entry.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DiaryEntry"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: removeDiaryEntry
+      summary: Hides the entry from the patient and the care team. Idempotent.
+      x-access: patient
+      responses:
+        "204":
+          description: Not listed any more.
+        default:
+          $ref: "#/components/responses/Error"
   /teams:
     get:
       operationId: listTeams
@@ -2859,6 +3422,151 @@ components:
         createdAt:
           $ref: "#/components/schemas/Instant"
         endedAt:
+          $ref: "#/components/schemas/OptionalInstant"
+    ResourceKind:
+      type: string
+      enum:
+        - article
+        - video
+        - pdf
+    Resource:
+      type: object
+      required:
+        - id
+        - teamId
+        - title
+        - kind
+        - fileUrl
+        - file
+        - version
+        - updatedAt
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        teamId:
+          $ref: "#/components/schemas/Id"
+        title:
+          type: string
+        kind:
+          $ref: "#/components/schemas/ResourceKind"
+        body:
+          type: string
+          nullable: true
+          description: An article's text, or the description of a video or PDF.
+        fileUrl:
+          type: string
+          nullable: true
+          description: A video's HTTPS address, or the path that serves a PDF.
+        file:
+          $ref: "#/components/schemas/OptionalStoredFile"
+        version:
+          type: integer
+        updatedAt:
+          $ref: "#/components/schemas/Instant"
+        assignedAt:
+          $ref: "#/components/schemas/Instant"
+        openedAt:
+          $ref: "#/components/schemas/OptionalInstant"
+    EntryDate:
+      type: string
+      format: date
+      pattern: ^2
+    Goal:
+      type: object
+      required:
+        - id
+        - patientId
+        - label
+        - target
+        - unit
+        - decimalPlaces
+        - active
+        - createdBy
+        - createdByName
+        - createdAt
+        - entryCount
+        - entries
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        patientId:
+          $ref: "#/components/schemas/Id"
+        label:
+          type: string
+        target:
+          type: number
+        unit:
+          type: string
+        decimalPlaces:
+          type: integer
+        active:
+          type: boolean
+        createdBy:
+          $ref: "#/components/schemas/Id"
+        createdByName:
+          type: string
+        createdAt:
+          $ref: "#/components/schemas/Instant"
+        entryCount:
+          type: integer
+        entries:
+          type: array
+          description: The latest 90, latest first.
+          items:
+            $ref: "#/components/schemas/GoalEntry"
+    GoalEntry:
+      type: object
+      required:
+        - date
+        - value
+        - target
+        - enteredOffline
+      additionalProperties: false
+      properties:
+        date:
+          $ref: "#/components/schemas/CalendarDate"
+        value:
+          type: number
+        target:
+          type: number
+          description: The target that applied to this date.
+        enteredOffline:
+          type: boolean
+    DiaryEntry:
+      type: object
+      required:
+        - id
+        - patientId
+        - date
+        - symptoms
+        - severity
+        - text
+        - enteredOffline
+        - syncedAt
+        - editedAt
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        patientId:
+          $ref: "#/components/schemas/Id"
+        date:
+          $ref: "#/components/schemas/CalendarDate"
+        symptoms:
+          type: array
+          items:
+            type: string
+        severity:
+          type: integer
+        text:
+          type: string
+        enteredOffline:
+          type: boolean
+        syncedAt:
+          $ref: "#/components/schemas/Instant"
+        editedAt:
           $ref: "#/components/schemas/OptionalInstant"
     Email:
       type: string

@@ -1,1 +1,6 @@
-export const resourcesFeature = {};
+import { createAssignmentRoutes } from './assignment-routes.js';
+import { createLibraryRoutes } from './library-routes.js';
+
+export const resourcesFeature = {
+  createRoutes: (context) => ({ ...createLibraryRoutes(context), ...createAssignmentRoutes(context) }),
+};

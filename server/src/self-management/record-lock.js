@@ -1,0 +1,12 @@
+import { errors } from '../errors/index.js';
+import { lockUser } from '../users/queries.js';
+
+/** Serialises the changes that count towards a patient's limits, and refuses a revoked patient. */
+export async function lockOpenRecord(transaction, patientId) {
+  const patient = await lockUser(transaction, patientId);
+
+  if (patient.status === 'revoked') {
+    throw errors.recordClosed(`patientId ${patientId} has status revoked`);
+  }
+  return patient;
+}
