@@ -1,3 +1,7 @@
+import { useCountWorklistItemsQuery, WORKLIST_POLLING } from '../store/api/worklist-api';
+
 export function useWorklistCount() {
-  return 0;
+  const { currentData: counts = {} } = useCountWorklistItemsQuery(undefined, WORKLIST_POLLING);
+
+  return Object.values(counts).reduce((total, count) => total + count, 0);
 }

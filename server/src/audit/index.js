@@ -1,1 +1,3 @@
-export const auditFeature = {};
+import { createAuditRoutes } from './routes.js';
+
+export const auditFeature = { createRoutes: createAuditRoutes };

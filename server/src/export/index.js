@@ -1,1 +1,3 @@
-export const exportFeature = {};
+import { createExportRoutes } from './routes.js';
+
+export const exportFeature = { createRoutes: createExportRoutes };

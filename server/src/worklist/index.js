@@ -1,1 +1,3 @@
-export const worklistFeature = {};
+import { createWorklistRoutes } from './routes.js';
+
+export const worklistFeature = { createRoutes: createWorklistRoutes };

@@ -1,1 +1,36 @@
-export const worklist = {};
+export const worklist = {
+  filterLabel: 'Show only',
+  kinds: {
+    flagged_reading: 'Outside range',
+    missing_readings: 'No recent readings',
+    unread_answers: 'New answers',
+    reschedule_request: 'Reschedule requests',
+  },
+  actions: {
+    flagged_reading: 'Review',
+    missing_readings: 'Open',
+    unread_answers: 'Read',
+    reschedule_request: 'Rebook',
+  },
+  actionLabel: '{{action}}: {{name}}, {{summary}}',
+  filteredBy: 'Showing only: {{kind}}',
+  showAll: 'Show everything',
+  emptyTitle: 'Nothing needs your attention',
+  emptyMessage: 'Flagged readings, missed readings, answers and reschedule requests appear here as they arrive.',
+  emptyTitles: {
+    flagged_reading: 'No flags to review',
+    missing_readings: 'Nobody is behind with readings',
+    unread_answers: 'No new answers',
+    reschedule_request: 'No reschedule requests',
+  },
+  notLiveTitle: 'This list may be out of date',
+  notLiveMessage: 'New flags will not appear straight away. Nearwell keeps trying to reconnect.',
+  takenAndReceived: 'taken {{taken}} · received {{received}}',
+  missing: '{{measure}}: no reading for {{count}} days',
+  lastReading: 'last {{value}} on {{date}}',
+  noReadingYet: 'none recorded yet',
+  score: 'Score {{score}}',
+  submitted: 'Submitted {{time}}',
+  askedToMove: 'Asked to move {{day}}, {{time}}',
+  quotation: '“{{text}}”',
+};

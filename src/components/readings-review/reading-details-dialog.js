@@ -1,0 +1,53 @@
+import { Button, Card, Dialog, Stack, Text } from '..';
+import { formatDayAndTime } from '../../domain/dates';
+import { THRESHOLD_NAMES } from '../../domain/reading-review';
+import { isEnteredInError } from '../../domain/readings';
+import { useNow } from '../../hooks/use-now';
+import { t } from '../../i18n';
+import { ReadingSummary } from './reading-summary';
+
+function listFacts(reading, now) {
+  const received = formatDayAndTime(reading.syncedAt, now);
+  const alerts = THRESHOLD_NAMES.filter((name) => reading[name] !== null).map((name) =>
+    t(`monitoring.chart.${name}`, { value: reading[name] }),
+  );
+
+  return Object.entries({
+    received: reading.enteredOffline ? t('readingsReview.details.receivedOffline', { time: received }) : received,
+    alerts: alerts.join(' · ') || t('readingsReview.noAlerts'),
+    reviewed: reading.reviewedAt
+      ? `${formatDayAndTime(reading.reviewedAt, now)} · ${reading.reviewedByName}`
+      : t('readingsReview.details.notReviewed'),
+  });
+}
+
+export function ReadingDetailsDialog({ assignment, onClose, onSwitch, readings: [reading] }) {
+  const now = useNow();
+  const actions = (
+    <>
+      {isEnteredInError(reading) ? null : (
+        <Button label={t('readingsReview.inError.label')} variant="dangerText" onPress={() => onSwitch('inError')} />
+      )}
+      <Button
+        label={t(reading.reviewedAt ? 'readingsReview.details.addNote' : 'readingsReview.list.review')}
+        variant="text"
+        onPress={() => onSwitch('review')}
+      />
+      <Button label={t('common.close')} onPress={onClose} />
+    </>
+  );
+
+  return (
+    <Dialog actions={actions} title={assignment.label} onDismiss={onClose}>
+      <Card>
+        <ReadingSummary assignment={assignment} reading={reading} />
+      </Card>
+      {listFacts(reading, now).map(([name, value]) => (
+        <Stack key={name}>
+          <Text variant="detail">{t(`readingsReview.details.${name}`)}</Text>
+          <Text>{value}</Text>
+        </Stack>
+      ))}
+    </Dialog>
+  );
+}

@@ -1,0 +1,33 @@
+import { Row, Stack, Text } from '..';
+import { formatDayAndTime } from '../../domain/dates';
+import { isReceivedLate } from '../../domain/reading-review';
+import { useNow } from '../../hooks/use-now';
+import { t } from '../../i18n';
+import { ReadingValue } from '../monitoring/reading-value';
+import { ReadingChips } from './reading-chips';
+
+/** A reading's value, flag, times and notes, as a clinician sees them in the list and in its dialogs. */
+export function ReadingSummary({ assignment, reading, style }) {
+  const { enteredInErrorReason, note, reviewNote, syncedAt, takenAt } = reading;
+  const now = useNow();
+  const times = [
+    formatDayAndTime(takenAt, now),
+    isReceivedLate(reading) && t('readingsReview.list.received', { time: formatDayAndTime(syncedAt, now) }),
+  ];
+  const lines = [
+    times.filter(Boolean).join(' · '),
+    note && t('readingsReview.list.patientNote', { note }),
+    enteredInErrorReason && t('readingsReview.list.errorReason', { reason: enteredInErrorReason }),
+    reviewNote && t('readingsReview.list.reviewNote', { note: reviewNote }),
+  ];
+
+  return (
+    <Stack style={style}>
+      <Row wrap gap="xs">
+        <ReadingValue assignment={assignment} reading={reading} variant="strong" />
+        <ReadingChips reading={reading} />
+      </Row>
+      <Text variant="detail">{lines.filter(Boolean).join('\n')}</Text>
+    </Stack>
+  );
+}

@@ -1,0 +1,46 @@
+import { memo } from 'react';
+
+import { ListRow, Text } from '..';
+import { countDaysBetween, formatDayAndTime, formatTime, MINUTE_MS } from '../../domain/dates';
+import { useNow } from '../../hooks/use-now';
+import { useUser } from '../../hooks/use-user';
+import { t } from '../../i18n';
+
+const ICONS_BY_VERB = { exported: 'tray-arrow-down', listed: 'eye-outline', viewed: 'eye-outline' };
+
+/** An action without a sentence of its own is described by its section. */
+export function describeAction(action) {
+  const [sectionName, verb] = action.split('.');
+  const keys = [`actions.${action}`, `verbs.${verb}`, 'changed'].map((key) => `readingsReview.accessLog.${key}`);
+
+  return t(keys, { section: t(`readingsReview.accessLog.sections.${sectionName}`) });
+}
+
+// Opening one screen makes several requests, so the number of views would overstate what the person did.
+function describeTime({ firstOccurredAt, occurredAt }, now) {
+  const first = formatDayAndTime(firstOccurredAt, now);
+  const last =
+    countDaysBetween(firstOccurredAt, occurredAt) === 0 ? formatTime(occurredAt) : formatDayAndTime(occurredAt, now);
+
+  return Date.parse(occurredAt) - Date.parse(firstOccurredAt) < MINUTE_MS
+    ? first
+    : t('readingsReview.accessLog.repeated', { first, last });
+}
+
+export const AccessLogRow = memo(function AccessLogRow({ entry }) {
+  const now = useNow();
+  const icon = ICONS_BY_VERB[entry.action.split('.')[1]];
+
+  return (
+    <ListRow
+      icon={icon ?? 'pencil-outline'}
+      title={entry.actorId === useUser().id ? t('readingsReview.accessLog.you') : entry.actorName}
+      tone={icon ? 'primary' : 'neutral'}
+    >
+      <Text color="text" variant="detail">
+        {describeAction(entry.action)}
+      </Text>
+      <Text variant="detail">{describeTime(entry, now)}</Text>
+    </ListRow>
+  );
+});

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button, PatientName, Row, Stack, Text } from '..';
+import { useLayout } from '../../hooks/use-layout';
+import { useNow } from '../../hooks/use-now';
+import { t } from '../../i18n';
+import { spacing } from '../../theme';
+import { Sparkline } from '../charts/sparkline';
+import { UserStatusChip } from '../patients/user-status-chip';
+import { DeactivatedChip, ReadingChips } from '../readings-review/reading-chips';
+import { describeItem } from './describe-item';
+
+export const WorklistRow = memo(function WorklistRow({ item }) {
+  const { assignment, kind, patient, reading, trend } = item;
+  const navigation = useNavigation();
+  const { isWide } = useLayout();
+  const { detail, quotation, route, title } = describeItem(item, useNow());
+  const action = t(`worklist.actions.${kind}`);
+
+  return (
+    <Row gap="md" style={styles.row}>
+      <Row fill wrap gap="md">
+        <PatientName patient={patient} style={styles.patient} />
+        <Stack style={styles.summary}>
+          <Row wrap gap="xs">
+            <Text variant="strong">{title}</Text>
+            {reading ? <ReadingChips reading={reading} /> : null}
+            {assignment?.active === false ? <DeactivatedChip /> : null}
+            {patient.status === 'revoked' ? <UserStatusChip user={patient} /> : null}
+          </Row>
+          {detail ? <Text variant="detail">{detail}</Text> : null}
+          {quotation ? (
+            <Text numberOfLines={2} variant="detail">
+              {t('worklist.quotation', { text: quotation })}
+            </Text>
+          ) : null}
+        </Stack>
+      </Row>
+      {trend && isWide ? <Sparkline values={trend.map(({ value1 }) => value1).reverse()} width={100} /> : null}
+      <Button
+        isCompact
+        accessibilityLabel={t('worklist.actionLabel', { action, name: patient.displayName, summary: title })}
+        label={action}
+        style={styles.action}
+        variant="tonal"
+        onPress={() => navigation.navigate(route.name, { patientId: patient.id, ...route.params })}
+      />
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  action: { minWidth: 104 },
+  patient: { maxWidth: '100%', width: 286 },
+  row: { paddingVertical: spacing.md + 2 },
+  summary: { flexBasis: 220, flexGrow: 1, flexShrink: 1 },
+});
