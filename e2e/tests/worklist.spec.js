@@ -1,0 +1,78 @@
+import { DAY_MS, MINUTE_MS } from '../../server/src/time.js';
+import { bookAppointment } from '../../server/test/support/appointments.js';
+import { markReadingInError, updateAssignment } from '../../server/test/support/monitoring.js';
+import { assignQuestionnaire, submitAnswers } from '../../server/test/support/questionnaires.js';
+import { expect, getVisibleText, test } from '../support/fixtures.js';
+import { createBpGroup, insertReadingHistory, refuseSockets, saveBp } from '../support/readings-review.js';
+
+test('a new flag appears without a reload, and leaves once it is reviewed', async ({ openTablet, server }) => {
+  const group = await createBpGroup(server);
+  const tablet = await openTablet(group.clinician);
+
+  await expect(getVisibleText(tablet, 'Nothing needs your attention')).toBeVisible();
+  await saveBp(group, '172/95');
+  await expect(tablet.getByRole('checkbox', { name: '1 Outside range' })).toBeVisible();
+  await tablet.getByRole('button', { name: 'Review: Margaret Hughes, 172/95 mmHg' }).click();
+  await tablet.getByRole('button', { name: /^Mark as reviewed: 172\/95/ }).click();
+  await tablet.getByRole('textbox', { name: 'Note' }).fill('Phoned, will recheck tonight');
+  await tablet.getByRole('dialog').getByRole('button', { name: 'Mark as reviewed' }).click();
+
+  await expect(getVisibleText(tablet, 'Reviewed by Dr Okafor')).toBeVisible();
+  await expect(getVisibleText(tablet, 'Review note (team only): Phoned, will recheck tonight')).toBeVisible();
+  await tablet.getByRole('link', { exact: true, name: 'Worklist' }).click();
+  await expect(getVisibleText(tablet, 'Nothing needs your attention')).toBeVisible();
+});
+
+test('without a socket it says so, and a flag arrives within a minute', async ({ openTablet, server }) => {
+  const group = await createBpGroup(server);
+  const tablet = await openTablet(group.clinician, {
+    prepare: (page) => Promise.all([refuseSockets(page), page.clock.install()]),
+  });
+
+  await expect(getVisibleText(tablet, 'This list may be out of date')).toBeVisible();
+  await expect(getVisibleText(tablet, 'Nothing needs your attention')).toBeVisible();
+  await saveBp(group, '172/95');
+  await tablet.clock.fastForward(MINUTE_MS);
+
+  await expect(getVisibleText(tablet, '172/95 mmHg')).toBeVisible();
+  await expect(tablet.getByRole('link', { name: 'Worklist, 1 waiting' })).toBeVisible();
+});
+
+test('an old flag that syncs late can be reviewed, whatever has changed since', async ({ openTablet, server }) => {
+  const group = await createBpGroup(server);
+  const { clinician, patient } = group;
+
+  await insertReadingHistory(server, group.assignment, { count: 120, value1: 128 });
+  await markReadingInError(patient, await saveBp(group, '185/100', { ageMs: 200 * DAY_MS }));
+  await updateAssignment(group, { active: false });
+  await clinician.strictApi.post(`/users/${patient.id}/revoke`);
+
+  const tablet = await openTablet(clinician);
+
+  await expect(getVisibleText(tablet, /Blood pressure · taken \d+ \w+.* · received/)).toBeVisible();
+  await tablet.getByRole('button', { name: /^Review: Margaret Hughes/ }).click();
+
+  await expect(tablet.getByRole('tab', { name: /Blood pressure 128\/78.*1 to review/ })).toBeVisible();
+  await expect(tablet.getByRole('button', { name: /^Mark as reviewed: 185\/100/ })).toBeInViewport();
+});
+
+test('the counts filter, and each row opens what it is about', async ({ openTablet, server }) => {
+  const group = await createBpGroup(server);
+  const appointment = await bookAppointment(server, group);
+  const questionnaire = await assignQuestionnaire(group);
+
+  await group.patient.strictApi.post(`/appointments/${appointment.id}/request-reschedule`, { reason: 'No transport' });
+  await submitAnswers(group.patient, questionnaire, [3]);
+
+  const tablet = await openTablet(group.clinician);
+
+  await tablet.getByRole('checkbox', { name: '1 Reschedule requests' }).click();
+  await expect(tablet.getByRole('button', { name: /^(Read|Rebook): / })).toHaveText(['Rebook']);
+  await tablet.getByRole('button', { name: /^Rebook: / }).click();
+  await expect(tablet).toHaveURL(new RegExp(appointment.id));
+
+  await tablet.goBack();
+  await tablet.getByRole('button', { name: 'Show everything' }).click();
+  await tablet.getByRole('button', { name: /^Read: / }).click();
+  await expect(getVisibleText(tablet, 'How bad is your pain?')).toBeVisible();
+});
