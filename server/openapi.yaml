@@ -386,6 +386,39 @@ paths:
                 $ref: "#/components/schemas/Appointment"
         default:
           $ref: "#/components/responses/Error"
+  /patients/{patientId}/audit-events:
+    get:
+      operationId: listAuditEvents
+      summary: Who viewed or changed the record, newest first. For the patient and the admins of their teams.
+      x-access: user
+      parameters:
+        - $ref: "#/components/parameters/PatientId"
+        - name: excludesPatient
+          in: query
+          description: Omit the patient's own actions.
+          schema:
+            type: boolean
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of entries. It can have fewer than `limit` and still have a `nextCursor`.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/AuditEntry"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
   /auth/verify-invitation:
     post:
       operationId: verifyInvitation
@@ -532,6 +565,39 @@ paths:
       responses:
         "204":
           description: The login has ended.
+        default:
+          $ref: "#/components/responses/Error"
+  /patients/{patientId}/export:
+    get:
+      operationId: exportReadings
+      summary: The patient's readings as a file, oldest first, without review notes. Audited for every caller.
+      x-access: user
+      parameters:
+        - $ref: "#/components/parameters/PatientId"
+        - name: format
+          in: query
+          required: true
+          schema:
+            type: string
+            enum:
+              - fhir
+              - csv
+        - name: from
+          in: query
+          description: The earliest takenAt.
+          allowReserved: true
+          schema:
+            $ref: "#/components/schemas/Instant"
+      responses:
+        "200":
+          description: A FHIR R4 Bundle of type collection, or UTF-8 CSV.
+          content:
+            application/fhir+json:
+              schema:
+                type: object
+            text/csv:
+              schema:
+                type: string
         default:
           $ref: "#/components/responses/Error"
   /teams/{teamId}/files:
@@ -2689,6 +2755,70 @@ paths:
                 $ref: "#/components/schemas/User"
         default:
           $ref: "#/components/responses/Error"
+  /worklist:
+    get:
+      operationId: listWorklistItems
+      summary: What needs a clinician's attention across their teams, unreviewed flags first.
+      x-access: clinician
+      parameters:
+        - name: kind
+          in: query
+          schema:
+            $ref: "#/components/schemas/WorklistKind"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of items.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/WorklistItem"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /worklist/counts:
+    get:
+      operationId: countWorklistItems
+      summary: The total of each kind of worklist item.
+      x-access: clinician
+      responses:
+        "200":
+          description: One total for every kind, in the order of the worklist.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - kind
+                        - count
+                      additionalProperties: false
+                      properties:
+                        kind:
+                          $ref: "#/components/schemas/WorklistKind"
+                        count:
+                          type: integer
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
 components:
   securitySchemes:
     bearerToken:
@@ -2887,6 +3017,41 @@ components:
         hasJoined:
           type: boolean
           description: Whether the patient has entered the waiting room.
+    AuditEntry:
+      type: object
+      description: One change, or `count` views of one section by one person from `firstOccurredAt` to `occurredAt`.
+      required:
+        - id
+        - actorId
+        - actorName
+        - actorRole
+        - action
+        - occurredAt
+        - firstOccurredAt
+        - count
+      additionalProperties: false
+      properties:
+        id:
+          type: integer
+        actorId:
+          $ref: "#/components/schemas/Id"
+        actorName:
+          type: string
+        actorRole:
+          type: string
+          enum:
+            - patient
+            - clinician
+        action:
+          type: string
+          description: "`<section>.<verb>`, such as `readings.viewed`."
+        occurredAt:
+          $ref: "#/components/schemas/Instant"
+        firstOccurredAt:
+          $ref: "#/components/schemas/Instant"
+        count:
+          type: integer
+          minimum: 1
     Secret:
       type: string
       maxLength: 200
@@ -3721,3 +3886,127 @@ components:
                 - pending
                 - sent
                 - failed
+    WorklistKind:
+      type: string
+      enum:
+        - flagged_reading
+        - missing_readings
+        - unread_answers
+        - reschedule_request
+    WorklistReading:
+      type: object
+      nullable: true
+      required:
+        - id
+        - value1
+        - value2
+        - flag
+        - takenAt
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        value1:
+          type: number
+        value2:
+          $ref: "#/components/schemas/OptionalMeasureValue"
+        flag:
+          $ref: "#/components/schemas/Flag"
+        note:
+          $ref: "#/components/schemas/Note"
+        takenAt:
+          $ref: "#/components/schemas/Instant"
+        syncedAt:
+          $ref: "#/components/schemas/Instant"
+        enteredInErrorAt:
+          $ref: "#/components/schemas/OptionalInstant"
+    WorklistItem:
+      type: object
+      description: >
+        `flagged_reading` has `reading`, `assignment` and `trend`; `missing_readings` has `assignment`, `lastReading`
+        and
+
+        `missingDayCount`; `unread_answers` has `questionnaireAssignment`; `reschedule_request` has `appointment`.
+      required:
+        - id
+        - kind
+        - patient
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        kind:
+          $ref: "#/components/schemas/WorklistKind"
+        patient:
+          $ref: "#/components/schemas/PatientSummary"
+        reading:
+          $ref: "#/components/schemas/WorklistReading"
+        lastReading:
+          $ref: "#/components/schemas/WorklistReading"
+        trend:
+          type: array
+          description: The measure's latest readings. Up to 8, newest first, without those entered in error.
+          items:
+            $ref: "#/components/schemas/WorklistReading"
+        missingDayCount:
+          type: integer
+          description: Calendar days in the patient's time zone.
+        assignment:
+          type: object
+          required:
+            - id
+            - type
+            - label
+            - unit
+            - decimalPlaces
+            - frequency
+            - active
+          additionalProperties: false
+          properties:
+            id:
+              $ref: "#/components/schemas/Id"
+            type:
+              $ref: "#/components/schemas/MeasureType"
+            label:
+              type: string
+            unit:
+              type: string
+            decimalPlaces:
+              type: integer
+            frequency:
+              $ref: "#/components/schemas/Frequency"
+            active:
+              type: boolean
+        questionnaireAssignment:
+          type: object
+          required:
+            - id
+            - title
+            - score
+            - submittedAt
+          additionalProperties: false
+          properties:
+            id:
+              $ref: "#/components/schemas/Id"
+            title:
+              type: string
+            score:
+              type: number
+              nullable: true
+            submittedAt:
+              $ref: "#/components/schemas/Instant"
+        appointment:
+          type: object
+          required:
+            - id
+            - start
+            - rescheduleReason
+          additionalProperties: false
+          properties:
+            id:
+              $ref: "#/components/schemas/Id"
+            start:
+              $ref: "#/components/schemas/Instant"
+            rescheduleReason:
+              type: string
+              nullable: true
