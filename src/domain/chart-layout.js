@@ -13,21 +13,22 @@ const OVERLAP_COST = 1_000;
 const isInside = (value, start, end) => value > start && value < end;
 
 /** The boxes that a threshold's label may occupy, in order of preference. */
-function listLabelBoxes({ label, y }, plot) {
-  const width = label.length * LABEL_CHARACTER_WIDTH;
+function listLabelBoxes({ label, y }, plot, textScale) {
+  const width = label.length * LABEL_CHARACTER_WIDTH * textScale;
+  const height = LABEL_HEIGHT * textScale;
 
-  return [y - LABEL_HEIGHT, y].flatMap((top) =>
+  return [y - height, y].flatMap((top) =>
     Object.entries(LABEL_ANCHOR_RATIOS).map(([anchor, ratio]) => {
       const x = plot.left + ratio * (plot.right - plot.left);
       const left = x - ratio * width;
 
-      return { anchor, bottom: top + LABEL_HEIGHT, left, right: left + width, top, x };
+      return { anchor, bottom: top + height, left, right: left + width, top, x };
     }),
   );
 }
 
 /** Gives each threshold the `labelBox` that covers the fewest points, lines and other labels. */
-function placeLabels(thresholds, coordinates, plot) {
+function placeLabels(thresholds, coordinates, plot, textScale) {
   const placedBoxes = [];
 
   function computeCost({ bottom, left, right, top }) {
@@ -41,7 +42,7 @@ function placeLabels(thresholds, coordinates, plot) {
   }
 
   return thresholds.map((threshold) => {
-    const boxes = listLabelBoxes(threshold, plot);
+    const boxes = listLabelBoxes(threshold, plot, textScale);
     const costs = boxes.map(computeCost);
     const labelBox = boxes[costs.indexOf(Math.min(...costs))];
 
@@ -51,15 +52,26 @@ function placeLabels(thresholds, coordinates, plot) {
 }
 
 /** Places a `TimeSeriesChart` in pixels: its `plot` rectangle, axis, thresholds and each series' coordinates. */
-export function computeChartLayout({ axisValues, from, height, maxGapMs, minStep, points, thresholds, to, width }) {
+export function computeChartLayout({
+  axisValues,
+  from,
+  height,
+  maxGapMs,
+  minStep,
+  points,
+  textScale,
+  thresholds,
+  to,
+  width,
+}) {
   const values = [...points.flatMap((point) => point.values), ...thresholds.map(({ value }) => value), ...axisValues];
   const valueTicks = computeTicks(values, minStep);
   const labelLength = Math.max(...valueTicks.map((tick) => String(tick).length));
   const plot = {
-    bottom: height - BOTTOM_INSET,
-    left: (labelLength + 1) * TICK_CHARACTER_WIDTH,
+    bottom: height - BOTTOM_INSET * textScale,
+    left: (labelLength + 1) * TICK_CHARACTER_WIDTH * textScale,
     right: width,
-    top: TOP_INSET,
+    top: TOP_INSET * textScale,
   };
   const scaleX = createScale([from, to], [plot.left + POINT_INSET, plot.right - POINT_INSET]);
   const scaleY = createScale([valueTicks[0], valueTicks.at(-1)], [plot.bottom, plot.top]);
@@ -77,7 +89,7 @@ export function computeChartLayout({ axisValues, from, height, maxGapMs, minStep
     plot,
     scaleY,
     series,
-    thresholds: placeLabels(thresholdLines, series.flat(), plot),
+    thresholds: placeLabels(thresholdLines, series.flat(), plot, textScale),
     valueTicks: values.length > 0 ? valueTicks : [],
   };
 }

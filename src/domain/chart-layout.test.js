@@ -12,6 +12,7 @@ function layOutChart(dayValuePairs, options) {
     maxGapMs: 7 * DAY_MS,
     minStep: 1,
     points: dayValuePairs.map(([day, value]) => ({ time: day * DAY_MS, values: [value] })),
+    textScale: 1,
     thresholds: [],
     to: 90 * DAY_MS,
     width: 320,

@@ -1,4 +1,4 @@
-import { computeFlag, isValidReading, pickThresholds } from './readings';
+import { computeFlag, isFlagged, isValidReading, pickThresholds } from './readings';
 
 /**
  * @typedef {object} Measure An assignment with every reading of it that the phone knows.
@@ -10,13 +10,18 @@ import { computeFlag, isValidReading, pickThresholds } from './readings';
 
 /** Drops null fields and those that the patient's screens do not use, so that less is encrypted on each write. */
 export function compactReading({ enteredOffline, patientId, syncedAt, ...reading }) {
-  return Object.fromEntries(Object.entries(reading).filter(([, value]) => value !== null));
+  // The chart uses a reading's thresholds only to place its flag.
+  const unusedFields = isFlagged(reading) ? {} : pickThresholds(reading);
+
+  return Object.fromEntries(
+    Object.entries(reading).filter(([name, value]) => value !== null && !(name in unusedFields)),
+  );
 }
 
 function buildQueuedReading(queueItem, assignment) {
   const { body } = queueItem.request;
 
-  return { ...compactReading(body), ...pickThresholds(assignment), flag: computeFlag(body, assignment), queueItem };
+  return { ...body, ...pickThresholds(assignment), flag: computeFlag(body, assignment), queueItem };
 }
 
 function sortByLatest(readings) {

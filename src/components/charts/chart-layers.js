@@ -5,9 +5,14 @@ import { colors, typography } from '../../theme';
 
 export const SERIES_COLORS = ['primary', 'secondSeries'];
 
-const FONT_PROPS = { fontFamily: typography.caption.fontFamily, fontSize: typography.caption.fontSize };
 const ROUND_STROKE_PROPS = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' };
 const MIN_FULL_DOT_SPACING = 7;
+
+function Label({ textScale, ...props }) {
+  const { fontFamily, fontSize } = typography.caption;
+
+  return <SvgText fill={colors.textSecondary} fontFamily={fontFamily} fontSize={fontSize * textScale} {...props} />;
+}
 
 function getTimeLabelAnchor(index, labelCount) {
   if (index === 0) {
@@ -16,7 +21,7 @@ function getTimeLabelAnchor(index, labelCount) {
   return index === labelCount - 1 ? 'end' : 'middle';
 }
 
-export function Axes({ layout: { plot, scaleY, valueTicks }, timeLabels }) {
+export function Axes({ layout: { plot, scaleY, valueTicks }, textScale, timeLabels }) {
   const labelSpacing = (plot.right - plot.left) / (timeLabels.length - 1);
 
   return (
@@ -24,34 +29,39 @@ export function Axes({ layout: { plot, scaleY, valueTicks }, timeLabels }) {
       {valueTicks.map((tick) => (
         <G key={tick}>
           <Line stroke={colors.neutralContainer} x1={plot.left} x2={plot.right} y1={scaleY(tick)} y2={scaleY(tick)} />
-          <SvgText {...FONT_PROPS} fill={colors.textSecondary} x={0} y={scaleY(tick) + 4}>
+          <Label textScale={textScale} x={0} y={scaleY(tick) + 4}>
             {String(tick)}
-          </SvgText>
+          </Label>
         </G>
       ))}
       {timeLabels.map((label, index) => (
-        <SvgText
+        <Label
           key={index}
-          {...FONT_PROPS}
-          fill={colors.textSecondary}
           textAnchor={getTimeLabelAnchor(index, timeLabels.length)}
+          textScale={textScale}
           x={plot.left + index * labelSpacing}
-          y={plot.bottom + 30}
+          y={plot.bottom + 30 * textScale}
         >
           {label}
-        </SvgText>
+        </Label>
       ))}
     </G>
   );
 }
 
-export function Threshold({ plot, threshold: { label, labelBox, tone = 'warning', y } }) {
+export function Threshold({ plot, textScale, threshold: { label, labelBox, tone = 'warning', y } }) {
   return (
     <G>
       <Line stroke={colors[tone]} strokeDasharray={[4, 4]} x1={plot.left} x2={plot.right} y1={y} y2={y} />
-      <SvgText {...FONT_PROPS} fill={colors[tone]} textAnchor={labelBox.anchor} x={labelBox.x} y={labelBox.bottom - 4}>
+      <Label
+        fill={colors[tone]}
+        textAnchor={labelBox.anchor}
+        textScale={textScale}
+        x={labelBox.x}
+        y={labelBox.bottom - 4}
+      >
         {label}
-      </SvgText>
+      </Label>
     </G>
   );
 }

@@ -1,6 +1,6 @@
 import moment from 'moment';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { findNearestIndex } from '../../domain/chart-geometry';
@@ -14,6 +14,8 @@ import { Axes, FlagMarkers, SelectionMarker, Series, SERIES_COLORS, Threshold } 
 import { ChartLegend } from './chart-legend';
 
 const WIDE_CHART_WIDTH = 520;
+// SVG text ignores the system's text size, so it is scaled here, as far as the labels still fit a small phone.
+const MAX_TEXT_SCALE = 1.3;
 const KEY_OFFSETS = { ArrowLeft: -1, ArrowRight: 1 };
 
 function buildTimeLabels({ from, now, to, width }) {
@@ -52,10 +54,12 @@ export function TimeSeriesChart({
   ...timeAxis
 }) {
   const now = useNow();
+  const textScale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
   const [width, setWidth] = useState(0);
   const [selection, setSelection] = useState(null);
   const { from = points[0]?.time ?? now, to = points.at(-1)?.time ?? now } = timeAxis;
-  const layout = computeChartLayout({ axisValues, from, height, maxGapMs, minStep, points, thresholds, to, width });
+  const axes = { axisValues, from, minStep, to };
+  const layout = computeChartLayout({ ...axes, height, maxGapMs, points, textScale, thresholds, width });
   const { plot, series } = layout;
   const flaggedCoordinates = series.flat().filter(({ isFlagged }) => isFlagged);
   // The time guards the index, so that a refetch never moves the selection to another point.
@@ -93,9 +97,9 @@ export function TimeSeriesChart({
         <View style={styles.layer}>
           {width > 0 ? (
             <Svg aria-hidden height={height} width={width}>
-              <Axes layout={layout} timeLabels={buildTimeLabels({ from, now, to, width })} />
+              <Axes layout={layout} textScale={textScale} timeLabels={buildTimeLabels({ from, now, to, width })} />
               {layout.thresholds.map((threshold) => (
-                <Threshold key={threshold.label} plot={plot} threshold={threshold} />
+                <Threshold key={threshold.label} plot={plot} textScale={textScale} threshold={threshold} />
               ))}
               {selectedIndex === null ? null : (
                 <SelectionMarker coordinates={series.map((coordinates) => coordinates[selectedIndex])} plot={plot} />
