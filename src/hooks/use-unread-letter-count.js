@@ -1,3 +1,7 @@
+import { useSelector } from 'react-redux';
+
+import { selectUnreadLetterCount } from '../store/letters-slice';
+
 export function useUnreadLetterCount() {
-  return 0;
+  return useSelector(selectUnreadLetterCount);
 }

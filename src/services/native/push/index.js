@@ -1,3 +1,7 @@
+import { Platform } from 'react-native';
+
+import { createSocketPushService } from '../../../notifications/socket-push-service';
+
 export function createPushServices() {
-  return {};
+  return { push: createSocketPushService(Platform.OS) };
 }
