@@ -17,9 +17,9 @@ export async function listReminderTimes(phone) {
   return reminders.map(({ timestamp }) => timestamp);
 }
 
-/** Fills the booking form's date and time with `instant`, in the browser's time zone. */
+/** Fills the booking form's date and time with `instant`. */
 export function enterStart(tablet, instant) {
-  const localTime = new Date(instant).toLocaleString('sv', { timeZone: 'Europe/London' });
+  const localTime = new Date(instant).toLocaleString('sv');
 
   return tablet.getByLabel('Date and time').fill(localTime.slice(0, 16).replace(' ', 'T'));
 }

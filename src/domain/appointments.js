@@ -52,12 +52,9 @@ export function formatStart(start, now) {
   return `${formatDay(start, now)}, ${formatTime(start)}`;
 }
 
-/** "Tomorrow, 2:30pm" or "Friday, 2:30pm", beside a date tile. A tile has no year, so another year is spelt out. */
+/** "Tomorrow, 2:30pm" or "Friday, 2:30pm", beside a date tile. */
 export function formatShortStart(start, now) {
-  if (Math.abs(countDaysBetween(now, start)) <= 1) {
-    return `${formatRelativeDay(start, now)}, ${formatTime(start)}`;
-  }
-  return moment(start).isSame(now, 'year')
-    ? `${moment(start).format('dddd')}, ${formatTime(start)}`
-    : formatStart(start, now);
+  const isAdjacentDay = Math.abs(countDaysBetween(now, start)) <= 1;
+
+  return `${isAdjacentDay ? formatRelativeDay(start, now) : moment(start).format('dddd')}, ${formatTime(start)}`;
 }

@@ -2,9 +2,8 @@ import moment from 'moment';
 import * as v from 'valibot';
 
 import { getEndTime } from '../domain/appointments';
-import { TEXT_LIMITS } from '../domain/limits';
 import { t } from '../i18n';
-import { buildOptionalTextSchema, dateTimeSchema } from './schemas';
+import { buildOptionalTextSchema, buildRequiredTextSchema, dateTimeSchema } from './schemas';
 
 const NEW_APPOINTMENT = { durationMin: 20, location: null, mode: 'video', notes: null, start: null };
 
@@ -34,31 +33,29 @@ export function buildAppointmentSchema({ getNow, storedStart }) {
   const toInstant = (date) =>
     date.toISOString() === storedStart ? storedStart : moment(date).startOf('minute').toISOString();
 
+  const commonEntries = {
+    clinicianId: v.string(),
+    durationMin: v.number(),
+    notes: buildOptionalTextSchema(),
+    start: v.pipe(dateTimeSchema, v.transform(toInstant)),
+  };
+
   return v.pipe(
-    v.object({
-      clinicianId: v.pipe(v.string(), v.nonEmpty(t('appointments.form.clinicianRequired'))),
-      durationMin: v.number(),
-      location: buildOptionalTextSchema(TEXT_LIMITS.name),
-      mode: v.string(),
-      notes: buildOptionalTextSchema(),
-      start: v.pipe(dateTimeSchema, v.transform(toInstant)),
-    }),
+    v.variant('mode', [
+      v.object({
+        ...commonEntries,
+        location: buildRequiredTextSchema(t('appointments.form.locationRequired')),
+        mode: v.literal('in_person'),
+      }),
+      v.object({ ...commonEntries, mode: v.picklist(['video', 'phone']) }),
+    ]),
     v.forward(
-      v.partialCheck(
-        [['location'], ['mode']],
-        ({ location, mode }) => mode !== 'in_person' || Boolean(location),
-        t('appointments.form.locationRequired'),
-      ),
-      ['location'],
-    ),
-    v.forward(
-      v.partialCheck(
-        [['durationMin'], ['start']],
+      v.check(
         (booking) => booking.start === storedStart || getEndTime(booking) > getNow(),
         t('appointments.form.startInPast'),
       ),
       ['start'],
     ),
-    v.transform((booking) => ({ ...booking, location: booking.mode === 'in_person' ? booking.location : null })),
+    v.transform((booking) => ({ location: null, ...booking })),
   );
 }

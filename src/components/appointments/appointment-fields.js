@@ -5,7 +5,7 @@ import { formatStart } from '../../domain/appointments';
 import { t } from '../../i18n';
 import { MODE_ICONS } from './appointment-summary';
 
-const DURATIONS_MIN = [10, 15, 20, 30, 45, 60, 90];
+const DURATIONS_MIN = [10, 15, 20, 30, 45, 60, 90, 120];
 
 const MODE_OPTIONS = Object.entries(MODE_ICONS).map(([value, icon]) => ({
   icon,
@@ -16,17 +16,24 @@ const MODE_OPTIONS = Object.entries(MODE_ICONS).map(([value, icon]) => ({
 function listDurationOptions(appointment) {
   return [...new Set([...DURATIONS_MIN, ...(appointment ? [appointment.durationMin] : [])])]
     .sort((left, right) => left - right)
-    .map((value) => ({ label: t('appointments.form.minutes', { count: value }), value }));
+    .map((value) => ({ label: String(value), value }));
+}
+
+// A browser orders day and month by its own language, so the choice is repeated in words.
+function describeStart(start, appointment, now) {
+  return appointment && start.toISOString() !== appointment.start
+    ? t('appointments.form.movedStart', { previousStart: formatStart(appointment.start, now), start: formatStart(start, now) })
+    : formatStart(start, now);
 }
 
 export function AppointmentFields({ appointment, clinicians, control, now }) {
-  const mode = useWatch({ control, name: 'mode' });
+  const [mode, start] = useWatch({ control, name: ['mode', 'start'] });
 
   return (
     <>
       <DateTimeField
         control={control}
-        hint={appointment ? t('appointments.form.currentStart', { start: formatStart(appointment.start, now) }) : null}
+        hint={start ? describeStart(start, appointment, now) : null}
         label={t('appointments.form.start')}
         minimumDate={new Date(appointment ? Math.min(now, Date.parse(appointment.start)) : now)}
         name="start"

@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Chip, Row, Stack, Text } from '..';
 import { formatShortStart, formatStart, isAppointmentOpen } from '../../domain/appointments';
@@ -8,6 +8,9 @@ import { t } from '../../i18n';
 import { colors, radii, spacing } from '../../theme';
 
 export const MODE_ICONS = { in_person: 'map-marker', video: 'video', phone: 'phone' };
+
+// With less room, as with large text on a small phone, the text goes below the tile.
+const MIN_TEXT_WIDTH = 150;
 
 const STATUS_CHIPS = {
   booked: { icon: 'calendar-blank-outline', tone: 'neutral' },
@@ -18,7 +21,7 @@ const STATUS_CHIPS = {
   reschedule_requested: { icon: 'calendar-clock', tone: 'warning' },
 };
 
-function DateTile({ date, isActive }) {
+function DateTile({ date, isActive, now }) {
   const textProps = { color: isActive ? 'onPrimary' : 'textSecondary', maxFontSizeMultiplier: 1.3 };
 
   return (
@@ -35,6 +38,11 @@ function DateTile({ date, isActive }) {
       <Text variant="question" {...textProps}>
         {moment(date).format('D')}
       </Text>
+      {moment(date).isSame(now, 'year') ? null : (
+        <Text variant="caption" {...textProps}>
+          {moment(date).format('YYYY')}
+        </Text>
+      )}
     </Stack>
   );
 }
@@ -52,12 +60,13 @@ export function describeAppointment({ clinicianName, mode, start, status }, now)
 /** Date tile, time, clinician, mode and status. `isDetailed` adds the length; `children` follow the chips. */
 export function AppointmentSummary({ appointment, children, isDetailed = false, now, style, trailing }) {
   const { clinicianName: name, durationMin, mode, start, status } = appointment;
+  const { fontScale } = useWindowDimensions();
   const isOpen = isAppointmentOpen(appointment);
 
   return (
-    <Row align="flex-start" gap="md" style={style}>
-      <DateTile date={start} isActive={isOpen} />
-      <Stack fill gap="sm">
+    <Row wrap align="flex-start" gap="md" style={style}>
+      <DateTile date={start} isActive={isOpen} now={now} />
+      <Stack gap="sm" style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <Row align="flex-start">
           <Stack fill>
             <Text variant={isDetailed ? 'heading' : 'strong'}>{formatShortStart(start, now)}</Text>
@@ -81,5 +90,6 @@ export function AppointmentSummary({ appointment, children, isDetailed = false, 
 
 const styles = StyleSheet.create({
   inactiveTile: { backgroundColor: colors.neutralContainer },
+  text: { flexGrow: 1, flexShrink: 1 },
   tile: { backgroundColor: colors.primary, borderRadius: radii.field, minWidth: 58, padding: spacing.sm },
 });
