@@ -22,7 +22,10 @@ function listDurationOptions(appointment) {
 // A browser orders day and month by its own language, so the choice is repeated in words.
 function describeStart(start, appointment, now) {
   return appointment && start.toISOString() !== appointment.start
-    ? t('appointments.form.movedStart', { previousStart: formatStart(appointment.start, now), start: formatStart(start, now) })
+    ? t('appointments.form.movedStart', {
+        previousStart: formatStart(appointment.start, now),
+        start: formatStart(start, now),
+      })
     : formatStart(start, now);
 }
 
