@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 
 export const ClinicianCallContext = createContext(null);
 
-/** `{ activeCall, startCall(visit) }`, where `activeCall` is `{ call, visit }` or null. Null for a patient. */
+/** `{ activeCall, startCall(visit), startingVisitId }`, where `activeCall` is `{ call, visit }` or null. */
 export function useClinicianCall() {
   return useContext(ClinicianCallContext);
 }
