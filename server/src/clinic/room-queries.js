@@ -43,9 +43,7 @@ export async function findRoom(database, appointmentId, now) {
 /** Keeps the appointment from being marked missed. */
 export async function markRoomOccupied(database, appointmentId, now) {
   await database.queryRow(sql`
-    UPDATE appointments
-    SET first_joined_at = coalesce(first_joined_at, ${now}),
-      room_occupied_until = ${addMilliseconds(now, OCCUPANCY_TIMEOUT_MS)}
+    UPDATE appointments SET room_occupied_until = ${addMilliseconds(now, OCCUPANCY_TIMEOUT_MS)}
     WHERE id = ${appointmentId}`);
 }
 

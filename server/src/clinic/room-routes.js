@@ -1,5 +1,5 @@
 import { authorizePatientAccess } from '../access/authorization.js';
-import { findAppointment, lockAppointment } from '../appointments/queries.js';
+import { findAppointment, lockAppointment, updateAppointment } from '../appointments/queries.js';
 import { recordAuditEvent } from '../audit/record.js';
 import { buildIceServers } from './ice-servers.js';
 import { findRoom, markRoomOccupied, renewPresence, replaceParticipant } from './room-queries.js';
@@ -23,6 +23,9 @@ export function createRoomRoutes({ clock, config, database, events }) {
         const entry = { actor, appointment, now, room: await findRoom(transaction, appointmentId, now) };
 
         assertCanEnter(entry);
+        if (!appointment.hasJoined) {
+          await updateAppointment(transaction, appointmentId, { firstJoinedAt: now });
+        }
         await markRoomOccupied(transaction, appointmentId, now);
         await recordAuditEvent(transaction, { action, actor, now, patientId: patient.id });
         return { isFirstEntry: !appointment.hasJoined, sessionId: await replaceParticipant(transaction, entry) };
@@ -32,7 +35,11 @@ export function createRoomRoutes({ clock, config, database, events }) {
       if (isFirstEntry) {
         events.publishToRecord(patient, { appointmentId, type: 'appointment.updated' });
       }
-      response.json({ iceServers: buildIceServers(config, actor.id, now), room: await findRoom(database, appointmentId, now), sessionId });
+      response.json({
+        iceServers: buildIceServers(config, actor.id, now),
+        room: await findRoom(database, appointmentId, now),
+        sessionId,
+      });
     };
   }
 

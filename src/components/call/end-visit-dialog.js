@@ -8,7 +8,7 @@ import { Text } from '../text';
 export function EndVisitDialog({ call, onDismiss, visit }) {
   const [completeAppointment] = useCompleteAppointmentMutation();
   const [completeVisit, isCompleting] = useAction(async () => {
-    await completeAppointment(visit.id).unwrap();
+    await completeAppointment({ appointmentId: visit.id }).unwrap();
     call.leave('completed');
   });
   const actions = (

@@ -33,7 +33,11 @@ function CallTile({ call, corner, onMove, onOpen, visit }) {
   const status = describeRemoteVideo(context);
 
   return (
-    <VideoBackdrop aria-label={t('call.floating.label', { name: displayName })} role="region" style={[styles.tile, corner]}>
+    <VideoBackdrop
+      aria-label={t('call.floating.label', { name: displayName })}
+      role="region"
+      style={[styles.tile, corner]}
+    >
       {status ? null : <RemoteVideo fit="contain" link={call.link} />}
       <VideoScrim />
       <Row gap="sm" justify="space-between">

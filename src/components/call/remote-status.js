@@ -11,6 +11,9 @@ export function describeRemoteVideo({ name, phase, remote }) {
       message: t(remote?.presence === 'away' ? 'call.stage.remoteAway' : 'call.stage.remoteLeft', { name }),
     };
   }
+  if (phase === 'ended') {
+    return { message: t('call.stage.ended') };
+  }
   if (phase === 'failed') {
     return { message: t('call.stage.failedTitle') };
   }

@@ -49,7 +49,9 @@ function VisitAction({ state, visit }) {
   return (
     <Button
       isCompact
-      accessibilityLabel={isOnOtherDevice ? undefined : t('call.clinic.admitPatient', { name: visit.patient.displayName })}
+      accessibilityLabel={
+        isOnOtherDevice ? undefined : t('call.clinic.admitPatient', { name: visit.patient.displayName })
+      }
       disabled={activeCall !== null}
       isLoading={startingVisitId === visit.id}
       label={t(isOnOtherDevice ? 'call.clinic.continueHere' : 'call.clinic.admit')}

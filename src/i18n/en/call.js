@@ -66,6 +66,7 @@ export const call = {
   stage: {
     connecting: 'Connecting',
     reconnecting: 'Reconnecting',
+    ended: 'Call ended',
     remoteLeft: '{{name}} has left the call',
     remoteAway: '{{name}} has lost connection',
     remoteCanReturn: 'You will be connected again if they rejoin.',
