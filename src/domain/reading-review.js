@@ -1,4 +1,4 @@
-import { HOUR_MS } from './dates';
+import { countDaysBetween, formatDayAndTime, HOUR_MS } from './dates';
 import { isFlagged } from './readings';
 
 export const THRESHOLD_NAMES = ['lowAlert', 'highAlert', 'diastolicLowAlert', 'diastolicHighAlert'];
@@ -8,7 +8,14 @@ export function isReceivedLate({ syncedAt, takenAt }) {
   return Date.parse(syncedAt) - Date.parse(takenAt) > HOUR_MS;
 }
 
-export function needsReview(reading) {
+/** "yesterday, 8:05am" or "Monday 8 March, 8:05am", for use inside a sentence. */
+export function formatInlineDayAndTime(date, now) {
+  const text = formatDayAndTime(date, now);
+
+  return countDaysBetween(date, now) <= 1 ? text.toLowerCase() : text;
+}
+
+function needsReview(reading) {
   return isFlagged(reading) && !reading.reviewedAt;
 }
 

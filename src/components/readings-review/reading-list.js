@@ -5,7 +5,7 @@ import { Button, EmptyState, PagedList, QueryState, Row, Text } from '..';
 import { partitionReadings } from '../../domain/reading-review';
 import { t } from '../../i18n';
 import { useListReadingsInfiniteQuery, useListReadingsInRangeQuery } from '../../store/api/monitoring-api';
-import { sizes, spacing } from '../../theme';
+import { sizes } from '../../theme';
 import { ReadingDialogs } from './reading-dialogs';
 import { ReadingRow } from './reading-row';
 
@@ -102,5 +102,5 @@ export function ReadingList({ assignment, header, patient }) {
 }
 
 const styles = StyleSheet.create({
-  section: { minHeight: sizes.touchTarget - spacing.xs },
+  section: { alignContent: 'center', minHeight: sizes.touchTarget },
 });

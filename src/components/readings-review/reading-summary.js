@@ -1,6 +1,6 @@
 import { Row, Stack, Text } from '..';
 import { formatDayAndTime } from '../../domain/dates';
-import { isReceivedLate } from '../../domain/reading-review';
+import { formatInlineDayAndTime, isReceivedLate } from '../../domain/reading-review';
 import { useNow } from '../../hooks/use-now';
 import { t } from '../../i18n';
 import { ReadingValue } from '../monitoring/reading-value';
@@ -12,7 +12,7 @@ export function ReadingSummary({ assignment, reading, style }) {
   const now = useNow();
   const times = [
     formatDayAndTime(takenAt, now),
-    isReceivedLate(reading) && t('readingsReview.list.received', { time: formatDayAndTime(syncedAt, now) }),
+    isReceivedLate(reading) && t('readingsReview.list.received', { time: formatInlineDayAndTime(syncedAt, now) }),
   ];
   const lines = [
     times.filter(Boolean).join(' · '),

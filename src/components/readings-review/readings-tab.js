@@ -48,7 +48,7 @@ function Measures({ assignments, patient }) {
   );
 
   return (
-    <Row fill align="stretch" gap="lg" style={{ paddingHorizontal: gutter }}>
+    <Row fill align="stretch" gap="lg">
       {isWide ? (
         <ScrollView contentContainerStyle={{ paddingBottom: gutter }} style={styles.sidebar}>
           {selector}
@@ -62,22 +62,25 @@ function Measures({ assignments, patient }) {
 }
 
 function ReadingsTabContent({ patient }) {
+  const { gutter } = useLayout();
   const query = useListMeasureAssignmentsQuery(patient.id);
 
   return (
-    <QueryState query={query}>
-      {({ items }) =>
-        items.length > 0 ? (
-          <Measures assignments={items} patient={patient} />
-        ) : (
-          <EmptyState
-            icon="chart-line"
-            message={patient.status === 'revoked' ? null : t('readingsReview.noMeasuresMessage')}
-            title={t('readingsReview.noMeasuresTitle')}
-          />
-        )
-      }
-    </QueryState>
+    <Stack fill gap="md" style={{ paddingHorizontal: gutter }}>
+      <QueryState query={query}>
+        {({ items }) =>
+          items.length > 0 ? (
+            <Measures assignments={items} patient={patient} />
+          ) : (
+            <EmptyState
+              icon="chart-line"
+              message={patient.status === 'revoked' ? null : t('readingsReview.noMeasuresMessage')}
+              title={t('readingsReview.noMeasuresTitle')}
+            />
+          )
+        }
+      </QueryState>
+    </Stack>
   );
 }
 

@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import * as v from 'valibot';
 
-import { CardList, FormDialog, PatientName, TextField } from '..';
+import { Card, FormDialog, PatientName, TextField } from '..';
 import { TEXT_LIMITS } from '../../domain/limits';
 import { buildOptionalTextSchema, buildRequiredTextSchema } from '../../forms/schemas';
 import { useAppForm } from '../../forms/use-app-form';
@@ -11,7 +11,6 @@ import { useReviewReadingsMutation } from '../../store/api/readings-review-api';
 import { spacing } from '../../theme';
 import { ReadingSummary } from './reading-summary';
 
-const MAX_COUNT_ABOVE_NOTE = 3;
 const REVIEW_SCHEMA = v.object({ note: buildOptionalTextSchema() });
 const NOTE_SCHEMA = v.object({
   note: buildRequiredTextSchema(t('readingsReview.review.noteRequired'), TEXT_LIMITS.note),
@@ -33,13 +32,6 @@ export function ReviewDialog({ assignment, onClose, patient, readings }) {
     },
     schema: isNoteOnly ? NOTE_SCHEMA : REVIEW_SCHEMA,
   });
-  const readingList = (
-    <CardList>
-      {readings.map((reading) => (
-        <ReadingSummary key={reading.id} assignment={assignment} reading={reading} style={styles.reading} />
-      ))}
-    </CardList>
-  );
 
   return (
     <FormDialog
@@ -49,8 +41,14 @@ export function ReviewDialog({ assignment, onClose, patient, readings }) {
       onClose={onClose}
     >
       <PatientName patient={patient} />
-      {/* The note stays in view above a long list. */}
-      {count > MAX_COUNT_ABOVE_NOTE ? null : readingList}
+      <Card style={styles.card}>
+        {/* Bounded, so that the note and any error stay in view. */}
+        <ScrollView nestedScrollEnabled persistentScrollbar contentContainerStyle={styles.readings} tabIndex={0}>
+          {readings.map((reading) => (
+            <ReadingSummary key={reading.id} assignment={assignment} reading={reading} />
+          ))}
+        </ScrollView>
+      </Card>
       <TextField
         multiline
         control={form.control}
@@ -59,11 +57,11 @@ export function ReviewDialog({ assignment, onClose, patient, readings }) {
         label={t('readingsReview.review.note')}
         name="note"
       />
-      {count > MAX_COUNT_ABOVE_NOTE ? readingList : null}
     </FormDialog>
   );
 }
 
 const styles = StyleSheet.create({
-  reading: { paddingVertical: spacing.md },
+  card: { maxHeight: 230, overflow: 'hidden', padding: 0 },
+  readings: { gap: spacing.md, padding: spacing.lg },
 });

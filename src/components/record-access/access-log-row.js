@@ -2,6 +2,7 @@ import { memo } from 'react';
 
 import { ListRow, Text } from '..';
 import { countDaysBetween, formatDayAndTime, formatTime, MINUTE_MS } from '../../domain/dates';
+import { useLayout } from '../../hooks/use-layout';
 import { useNow } from '../../hooks/use-now';
 import { useUser } from '../../hooks/use-user';
 import { t } from '../../i18n';
@@ -9,7 +10,7 @@ import { t } from '../../i18n';
 const ICONS_BY_VERB = { exported: 'tray-arrow-down', listed: 'eye-outline', viewed: 'eye-outline' };
 
 /** An action without a sentence of its own is described by its section. */
-export function describeAction(action) {
+function describeAction(action) {
   const [sectionName, verb] = action.split('.');
   const keys = [`actions.${action}`, `verbs.${verb}`, 'changed'].map((key) => `readingsReview.accessLog.${key}`);
 
@@ -23,12 +24,14 @@ function describeTime({ firstOccurredAt, occurredAt }, now) {
     countDaysBetween(firstOccurredAt, occurredAt) === 0 ? formatTime(occurredAt) : formatDayAndTime(occurredAt, now);
 
   return Date.parse(occurredAt) - Date.parse(firstOccurredAt) < MINUTE_MS
-    ? first
+    ? formatDayAndTime(occurredAt, now)
     : t('readingsReview.accessLog.repeated', { first, last });
 }
 
 export const AccessLogRow = memo(function AccessLogRow({ entry }) {
   const now = useNow();
+  const { isClinician } = useLayout();
+  const time = <Text variant="detail">{describeTime(entry, now)}</Text>;
   const icon = ICONS_BY_VERB[entry.action.split('.')[1]];
 
   return (
@@ -36,11 +39,12 @@ export const AccessLogRow = memo(function AccessLogRow({ entry }) {
       icon={icon ?? 'pencil-outline'}
       title={entry.actorId === useUser().id ? t('readingsReview.accessLog.you') : entry.actorName}
       tone={icon ? 'primary' : 'neutral'}
+      trailing={isClinician ? time : null}
     >
       <Text color="text" variant="detail">
         {describeAction(entry.action)}
       </Text>
-      <Text variant="detail">{describeTime(entry, now)}</Text>
+      {isClinician ? null : time}
     </ListRow>
   );
 });

@@ -1,5 +1,5 @@
-import { formatDate, formatDay, formatDayAndTime, formatTime, formatTimeAgo } from '../../domain/dates';
-import { isReceivedLate } from '../../domain/reading-review';
+import { formatDate, formatDay, formatTime, formatTimeAgo } from '../../domain/dates';
+import { formatInlineDayAndTime, isReceivedLate } from '../../domain/reading-review';
 import { formatReadingWithUnit } from '../../domain/readings';
 import { t } from '../../i18n';
 import { ROUTES } from '../../navigation/routes';
@@ -13,7 +13,7 @@ const DESCRIBE_FUNCTIONS = {
   flagged_reading({ assignment, reading }, now) {
     const received = formatTimeAgo(reading.syncedAt, now);
     const time = isReceivedLate(reading)
-      ? t('worklist.takenAndReceived', { received, taken: formatDayAndTime(reading.takenAt, now) })
+      ? t('worklist.takenAndReceived', { received, taken: formatInlineDayAndTime(reading.takenAt, now) })
       : formatTimeAgo(reading.takenAt, now);
 
     return {

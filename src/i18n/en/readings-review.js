@@ -110,8 +110,7 @@ export const readingsReview = {
       fhir: { label: 'Health record (FHIR)', description: 'For importing into another clinical system' },
     },
     period: 'Period',
-    allTime: 'Everything',
-    lastDays: 'Last {{count}} days',
+    allTime: 'All',
     patientWarning: 'The file has your name, NHS number, readings and notes. Anyone who has it can read it.',
     clinicianWarning:
       'The file identifies the patient and is not encrypted. Review notes are left out. The patient can see that you exported it.',

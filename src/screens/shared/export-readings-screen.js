@@ -25,7 +25,7 @@ const FORMAT_OPTIONS = Object.keys(FILE_TYPES).map((value) => ({
 }));
 const PERIOD_OPTIONS = [
   { label: t('readingsReview.export.allTime'), value: 0 },
-  ...[90, 30].map((count) => ({ label: t('readingsReview.export.lastDays', { count }), value: count })),
+  ...[90, 30].map((count) => ({ label: t('monitoring.chart.dayCount', { count }), value: count })),
 ];
 
 /** The signed-in patient's readings, or with `patientId` those of a clinician's patient. */
