@@ -23,6 +23,6 @@ export const home = {
   tasksMayBeMissing: 'Something may be due.',
   waitingTitle_one: '1 reading is waiting to send',
   waitingTitle_other: '{{count}} readings are waiting to send',
-  waitingMessage_one: 'Your team has not received it yet. Open Nearwell when you are connected and it will send.',
-  waitingMessage_other: 'Your team has not received them yet. Open Nearwell when you are connected and they will send.',
+  waitingMessage_one: 'Your team has not received it yet. It sends when Nearwell is open and connected.',
+  waitingMessage_other: 'Your team has not received them yet. They send when Nearwell is open and connected.',
 };

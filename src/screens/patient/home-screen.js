@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Screen, Stack } from '../../components';
 import { NextAppointmentSection } from '../../components/appointments/next-appointment-section';
@@ -9,24 +9,26 @@ import { LettersCard } from '../../components/letters/letters-card';
 import { UnseenFlagNotices } from '../../components/monitoring/unseen-flag-notices';
 import { GoalsCard } from '../../components/self-management/goals-card';
 import { NotSentNotice } from '../../components/sync/not-sent-notice';
+import { useRefreshControl } from '../../hooks/use-refresh-control';
 import { sizes, spacing } from '../../theme';
 
-// Not in the StyleSheet: on the web, the body's inline padding would override a class.
-const BODY_STYLE = { gap: 0, maxWidth: '100%', padding: 0 };
-
 export function HomeScreen() {
+  const refreshControl = useRefreshControl();
+
   return (
-    <Screen isTab bodyProps={{ style: BODY_STYLE }} header={<HomeBar />}>
-      <HomeGreeting />
-      <Stack gap="md" style={styles.content}>
-        <UnseenFlagNotices />
-        <NotSentNotice />
-        <WaitingReadingsNotice />
-        <TodaySection />
-        <NextAppointmentSection />
-        <LettersCard />
-        <GoalsCard />
-      </Stack>
+    <Screen isTab header={<HomeBar />} isScrollable={false}>
+      <ScrollView refreshControl={refreshControl} tabIndex={0}>
+        <HomeGreeting />
+        <Stack gap="md" style={styles.content}>
+          <UnseenFlagNotices />
+          <NotSentNotice />
+          <WaitingReadingsNotice />
+          <TodaySection />
+          <NextAppointmentSection />
+          <LettersCard />
+          <GoalsCard />
+        </Stack>
+      </ScrollView>
     </Screen>
   );
 }
