@@ -4493,7 +4493,10 @@ components:
         - value1
         - value2
         - flag
+        - note
         - takenAt
+        - syncedAt
+        - enteredInErrorAt
       additionalProperties: false
       properties:
         id:
@@ -4537,9 +4540,9 @@ components:
           $ref: "#/components/schemas/WorklistReading"
         trend:
           type: array
-          description: The measure's latest readings. Up to 8, newest first, without those entered in error.
+          description: value1 of the measure's latest readings. Up to 8, oldest first, without those entered in error.
           items:
-            $ref: "#/components/schemas/WorklistReading"
+            type: number
         missingDayCount:
           type: integer
           description: Calendar days in the patient's time zone.

@@ -48,7 +48,7 @@ schemas:
   WorklistReading:
     type: object
     nullable: true
-    required: [id, value1, value2, flag, takenAt]
+    required: [id, value1, value2, flag, note, takenAt, syncedAt, enteredInErrorAt]
     additionalProperties: false
     properties:
       id: { $ref: '#/components/schemas/Id' }
@@ -74,8 +74,8 @@ schemas:
       lastReading: { $ref: '#/components/schemas/WorklistReading' }
       trend:
         type: array
-        description: The measure's latest readings. Up to 8, newest first, without those entered in error.
-        items: { $ref: '#/components/schemas/WorklistReading' }
+        description: value1 of the measure's latest readings. Up to 8, oldest first, without those entered in error.
+        items: { type: number }
       missingDayCount: { type: integer, description: Calendar days in the patient's time zone. }
       assignment:
         type: object

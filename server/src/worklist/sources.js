@@ -30,9 +30,8 @@ export const SOURCES = [
       WHERE flag <> 'none' AND reviewed_at IS NULL`,
     details: sql`
       SELECT json_build_object('assignment', ${ASSIGNMENT_JSON}, 'reading', ${READING_JSON}, 'trend', (
-        SELECT coalesce(json_agg(json_build_object('id', id, 'value1', value1, 'value2', value2, 'flag', flag,
-          'takenAt', ${formatInstant(sql`taken_at`)}) ORDER BY taken_at DESC), '[]')
-        FROM (SELECT * FROM ${VALID_READINGS} ORDER BY taken_at DESC LIMIT ${TREND_READING_COUNT}) AS recent))
+        SELECT coalesce(json_agg(value1 ORDER BY taken_at), '[]') FROM (
+          SELECT value1, taken_at FROM ${VALID_READINGS} ORDER BY taken_at DESC LIMIT ${TREND_READING_COUNT}) AS recent))
       FROM readings JOIN measure_assignments AS assignments ON assignments.id = assignment_id
       WHERE readings.id = page.id`,
   },

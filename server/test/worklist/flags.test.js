@@ -34,7 +34,7 @@ test('lists a flagged reading with its patient, measure and trend', async () => 
       kind: 'flagged_reading',
       patient: { displayName: 'Margaret Hughes', dob: '1949-03-02', id: group.patient.id },
       reading: { flag: 'high', id: reading.id, takenAt: reading.takenAt, value1: 172, value2: 95 },
-      trend: [{ value1: 172 }, { value1: 128 }],
+      trend: [128, 172],
     },
   ]);
 });

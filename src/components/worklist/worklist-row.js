@@ -38,7 +38,7 @@ export const WorklistRow = memo(function WorklistRow({ item }) {
           ) : null}
         </Stack>
       </Row>
-      {trend && isWide ? <Sparkline values={trend.map(({ value1 }) => value1).reverse()} width={100} /> : null}
+      {trend && isWide ? <Sparkline values={trend} width={100} /> : null}
       <Button
         isCompact
         accessibilityLabel={t('worklist.actionLabel', { action, name: patient.displayName, summary: title })}
