@@ -1,21 +1,42 @@
-import { useEffect, useState } from 'react';
+import { Fragment, useEffect, useState } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider, useSelector } from 'react-redux';
 
+import { CrashBoundary } from './components/crash-boundary';
 import { FeedbackProvider } from './components/feedback-provider';
-import { RuntimeContext } from './hooks/use-runtime';
+import { LockGate } from './components/lock/lock-gate';
+import { RuntimeContext, useRuntime } from './hooks/use-runtime';
 import { UserContext } from './hooks/use-user';
 import { RootNavigator } from './navigation/root-navigator';
 import { createRuntime } from './runtime';
 import { StartScreen } from './screens/auth/start-screen';
+import { createAppLock } from './session/app-lock';
+import { createIdleMonitor } from './session/idle-monitor';
 import { selectSession } from './store/session-slice';
 import { colors } from './theme';
 import { paperTheme } from './theme/library-themes';
 
+/** Adds what protects an unattended device: `appLock` on a phone or tablet, and `idleMonitor` in a browser. */
+function createProtectedRuntime(services) {
+  const runtime = createRuntime(services);
+  const appLock = services.deviceAuthentication ? createAppLock(runtime) : null;
+  const idleMonitor = services.activity ? createIdleMonitor(runtime) : null;
+
+  function start() {
+    const stopFunctions = [appLock?.start(), idleMonitor?.start(), runtime.start()];
+
+    return () => stopFunctions.forEach((stop) => stop?.());
+  }
+
+  return { ...runtime, appLock, idleMonitor, start };
+}
+
 function SessionContent() {
+  const { appLock } = useRuntime();
   const { status, user } = useSelector(selectSession);
+  const Gate = appLock && user ? LockGate : Fragment;
 
   if (status === 'starting' || status === 'unavailable') {
     return <StartScreen hasFailed={status === 'unavailable'} />;
@@ -23,15 +44,19 @@ function SessionContent() {
   // The key discards every screen, dialog and toast of the previous user.
   return (
     <UserContext key={user?.id} value={user}>
-      <FeedbackProvider>
-        <RootNavigator />
-      </FeedbackProvider>
+      <CrashBoundary>
+        <Gate>
+          <FeedbackProvider>
+            <RootNavigator />
+          </FeedbackProvider>
+        </Gate>
+      </CrashBoundary>
     </UserContext>
   );
 }
 
 export function App({ services }) {
-  const [runtime] = useState(() => createRuntime(services));
+  const [runtime] = useState(() => createProtectedRuntime(services));
   const { keyboard } = services;
 
   useEffect(() => runtime.start(), [runtime]);

@@ -7,6 +7,7 @@ export function createSession({ cache, persistence, sendHttpRequest, store }) {
   const runStorageTask = createMutex();
   const cookieOption = persistence.usesSessionCookie ? { useCookie: true } : {};
   let login = null;
+  let signOutRequest = null;
 
   const postAuthRequest = (action, body) =>
     sendHttpRequest({ body: { ...body, ...cookieOption }, method: 'POST', path: `/auth/${action}` });
@@ -90,6 +91,11 @@ export function createSession({ cache, persistence, sendHttpRequest, store }) {
   }
 
   async function startLogin(action, body) {
+    // A late sign-out response would clear the new login's cookie.
+    if (persistence.usesSessionCookie) {
+      await signOutRequest;
+    }
+
     const session = await postAuthRequest(action, body);
 
     // The previous user's cache is gone from storage before this user's login is written to it.
@@ -132,7 +138,7 @@ export function createSession({ cache, persistence, sendHttpRequest, store }) {
     /** `reason` is a key of `auth.signOutReasons`, shown on Sign in. */
     async signOut(reason) {
       // The device signs out even when the server cannot be told; the login then expires there.
-      postAuthRequest('sign-out', { refreshToken: login?.refreshToken }).catch(() => {});
+      signOutRequest = postAuthRequest('sign-out', { refreshToken: login?.refreshToken }).catch(() => {});
       await endLogin(reason);
     },
     start: () =>

@@ -53,7 +53,7 @@ export const help = {
       {
         question: 'Why does Nearwell lock?',
         answer:
-          'It locks after 5 minutes out of sight, to keep your record private. Anything you were typing is kept. Unlock it with your phone’s passcode, your password, or your fingerprint or face.',
+          'It locks when you have been away from it for 5 minutes, to keep your record private. Anything you were typing is kept. Unlock it with your phone’s passcode, your password, or your fingerprint or face.',
       },
       {
         question: 'Who can see my record?',

@@ -56,6 +56,7 @@ export const settings = {
     new: 'New password',
     hint: 'At least 10 characters, including a number',
     changeMessage: 'You will stay signed in here and be signed out everywhere else.',
+    save: 'Save new password',
     changed: 'Your password has been changed',
   },
   reset: {
@@ -78,20 +79,20 @@ export const settings = {
   biometrics: {
     names: { face: 'Face ID', touch: 'Touch ID', generic: 'fingerprint or face' },
     unlockWith: 'Unlock with {{name}}',
-    hint: 'Nearwell locks after 5 minutes out of sight',
     notEnrolled: 'Set up a fingerprint or face in your phone’s settings first',
     offerTitle: 'Unlock with {{name}}?',
     offerMessage:
-      'Nearwell locks after 5 minutes out of sight. This is the quickest way back in, and it works offline. You can change it in Settings.',
+      'Nearwell locks when you have been away from it for 5 minutes. This is the quickest way back in, and it works offline. You can change it in Settings.',
     offerAccept: 'Turn on',
     offerDecline: 'Not now',
     enablePrompt: 'Confirm it is you',
     enabled: 'You can now unlock with {{name}}',
-    notEnabled: 'We could not confirm it was you, so nothing has changed',
+    notEnabled: 'We could not confirm it was you. You can try again in Settings.',
   },
   lock: {
     title: 'Nearwell is locked',
     message: 'Unlock it to carry on where you left off.',
+    hint: 'Nearwell locks when you have been away from it for 5 minutes.',
     prompt: 'Unlock Nearwell',
     usePasscode: 'Unlock with phone passcode',
     usePassword: 'Use your Nearwell password',

@@ -1,6 +1,7 @@
 import { Row, Screen, SectionHeading, Stack } from '../../components';
 import { AboutSection } from '../../components/settings/about-section';
 import { ProfileCard } from '../../components/settings/profile-card';
+import { SecuritySection } from '../../components/settings/security-section';
 import { SignOutButton } from '../../components/settings/sign-out-button';
 import { useLayout } from '../../hooks/use-layout';
 import { t } from '../../i18n';
@@ -17,6 +18,7 @@ export function ClinicianSettingsScreen() {
           <ProfileCard />
         </Stack>
         <Stack fill={isWide} gap="md">
+          <SecuritySection />
           <AboutSection hasHelp />
         </Stack>
       </Columns>

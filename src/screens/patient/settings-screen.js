@@ -2,6 +2,7 @@ import { CardList, ListRow, Screen, SectionHeading } from '../../components';
 import { AboutSection } from '../../components/settings/about-section';
 import { NotificationSection } from '../../components/settings/notification-section';
 import { ProfileCard } from '../../components/settings/profile-card';
+import { SecuritySection } from '../../components/settings/security-section';
 import { SignOutButton } from '../../components/settings/sign-out-button';
 import { t } from '../../i18n';
 import { ROUTES } from '../../navigation/routes';
@@ -11,6 +12,7 @@ export function SettingsScreen({ navigation }) {
     <Screen title={t('navigation.settings')}>
       <ProfileCard />
       <NotificationSection />
+      <SecuritySection />
       <SectionHeading title={t('settings.sections.record')} />
       <CardList>
         <ListRow

@@ -1,0 +1,37 @@
+import * as v from 'valibot';
+
+import { FormError, SubmitButton, TextField } from '..';
+import { useAppForm } from '../../forms/use-app-form';
+import { useRuntime } from '../../hooks/use-runtime';
+import { t } from '../../i18n';
+import { useVerifyPasswordMutation } from '../../store/api/password-api';
+
+const schema = v.object({ password: v.pipe(v.string(), v.nonEmpty(t('auth.passwordRequired'))) });
+
+export function PasswordUnlockForm() {
+  const { appLock } = useRuntime();
+  const [verifyPassword] = useVerifyPasswordMutation();
+  const form = useAppForm({
+    defaultValues: { password: '' },
+    onSubmit: (values) => verifyPassword(values).unwrap(),
+    onSuccess: appLock.unlock,
+    schema,
+  });
+
+  return (
+    <>
+      <TextField
+        isPassword
+        autoComplete="current-password"
+        control={form.control}
+        enterKeyHint="go"
+        hint={t('settings.lock.forgotPassword')}
+        label={t('settings.lock.password')}
+        name="password"
+        onSubmitEditing={form.submit}
+      />
+      <FormError form={form} />
+      <SubmitButton form={form} label={t('settings.lock.unlock')} />
+    </>
+  );
+}
