@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
-import { CardList, SectionHeading, SwitchRow, Text } from '..';
+import { Button, CardList, Notice, SectionHeading, SwitchRow, Text } from '..';
 import { useAction } from '../../hooks/use-action';
+import { useNotificationPermission } from '../../hooks/use-notification-permission';
 import { useUser } from '../../hooks/use-user';
 import { t } from '../../i18n';
 import { useUpdateCurrentUserMutation } from '../../store/api/user-api';
@@ -29,10 +30,22 @@ function NotificationSwitch({ name }) {
   );
 }
 
+function PermissionNotice() {
+  const { notifiesLetters, notifiesReminders } = useUser();
+  const { enableNotifications, hasPermission } = useNotificationPermission('updates');
+
+  return hasPermission === false && (notifiesLetters || notifiesReminders) ? (
+    <Notice icon="bell-off-outline" message={t('settings.notifications.blocked')}>
+      <Button isCompact label={t('settings.notifications.allow')} variant="link" onPress={enableNotifications} />
+    </Notice>
+  ) : null;
+}
+
 export function NotificationSection() {
   return (
     <>
       <SectionHeading title={t('settings.sections.notifications')} />
+      <PermissionNotice />
       <CardList>
         {SETTING_NAMES.map((name) => (
           <NotificationSwitch key={name} name={name} />

@@ -34,6 +34,8 @@ export const settings = {
     notifiesAppointmentsHint: 'An email when your clinic books, moves or cancels',
     notifiesReminders: 'Appointment reminders',
     notifiesRemindersHint: 'The reminders you have set',
+    blocked: 'This phone does not allow alerts from Nearwell yet. Emails still arrive.',
+    allow: 'Allow notifications',
     privacyHint: 'Notifications never include health details.',
   },
   accessLog: 'Who has seen my record',
