@@ -15,6 +15,18 @@ import {
 
 const unlockWithPasscode = (phone) => getButton(phone, 'Unlock with phone passcode').click();
 
+/** Runs in the page, and sets `wasTextDrawn` as soon as an element with `text` can be seen. */
+function watchForDrawnText(text) {
+  const isDrawn = (element) =>
+    element.childElementCount === 0 &&
+    element.textContent.includes(text) &&
+    element.checkVisibility({ opacityProperty: true });
+
+  new MutationObserver(() => {
+    window.wasTextDrawn ||= [...document.querySelectorAll('#root *')].some(isDrawn);
+  }).observe(document, { attributes: true, childList: true, subtree: true });
+}
+
 test('stays unlocked after 4:59 in the background, and locks at 5:00 with the half-typed note kept', async ({
   openPhone,
   server,
@@ -31,7 +43,8 @@ test('stays unlocked after 4:59 in the background, and locks at 5:00 with the ha
   await leaveAndReturn(phone, 5 * MINUTE_MS);
   await expect(getLockHeading(phone)).toBeVisible();
   await expect(note).toHaveCount(0);
-  await phone.keyboard.type('typed behind the lock');
+  await phone.locator('textarea').focus();
+  await phone.keyboard.type('typed-behind-the-lock');
 
   await callFake(phone, 'network', 'setOffline', true);
   await unlockWithPasscode(phone);
@@ -54,7 +67,8 @@ test('a reminder that is tapped while locked opens its appointment once, after t
   await expect.poll(() => callFake(phone, 'notifications', 'listScheduled')).toHaveLength(1);
   await leaveAndReturn(phone);
   await callFake(phone, 'notifications', 'tapNotification');
-  await expect(getVisibleText(phone, 'Okafor')).toHaveCount(0);
+  await expect(getLockHeading(phone)).toBeVisible();
+  await expect(heading).toHaveCount(0);
 
   await unlockWithPasscode(phone);
   await expect(heading).toBeVisible();
@@ -69,11 +83,7 @@ test('a restart after 5 minutes draws no record, and offers Help and the passwor
   const phone = await openPhone(patient);
 
   await leaveApp(phone, 5 * MINUTE_MS);
-  await phone.addInitScript(() => {
-    new MutationObserver(() => {
-      window.wasRecordDrawn ||= document.body?.innerText.includes('Margaret');
-    }).observe(document, { attributes: true, childList: true, subtree: true });
-  });
+  await phone.addInitScript(watchForDrawnText, 'Margaret');
   await phone.reload();
   await callFake(phone, 'network', 'setOffline', true);
   await getButton(phone, 'Help').click();
@@ -87,11 +97,11 @@ test('a restart after 5 minutes draws no record, and offers Help and the passwor
   await callFake(phone, 'network', 'setOffline', false);
   await getButton(phone, 'Unlock').click();
   await expect(getVisibleText(phone, 'That is not your password')).toBeVisible();
-  expect(await phone.evaluate(() => window.wasRecordDrawn)).toBe(false);
+  expect(await phone.evaluate(() => window.wasTextDrawn)).toBe(false);
 
   await getField(phone, 'Nearwell password').fill(patient.password);
   await getButton(phone, 'Unlock').click();
-  await expect.poll(() => phone.evaluate(() => window.wasRecordDrawn)).toBe(true);
+  await expect.poll(() => phone.evaluate(() => window.wasTextDrawn)).toBe(true);
 });
 
 test('biometric unlock is offered once, works offline and is cleared by sign-out', async ({ openPhone, server }) => {

@@ -3,7 +3,7 @@ import { createBookedPatient } from '../../server/test/support/appointments.js';
 import { createMonitoredPatient, listReadings } from '../../server/test/support/monitoring.js';
 import { callFake, expect, getVisibleText, signIn, test } from '../support/fixtures.js';
 import { getButton, saveReading } from '../support/monitoring.js';
-import { confirmSignOut, getField, openSettings } from '../support/settings.js';
+import { confirmSignOut, getField, leaveAndReturn, openSettings } from '../support/settings.js';
 
 test('a patient edits their name and phone, but not their date of birth', async ({ openPhone, server }) => {
   const { patient } = await server.createCareGroup();
@@ -28,12 +28,15 @@ test('the reminders switch removes scheduled reminders, and springs back offline
 
   await patient.strictApi.put(`${path}/reminders`, { offsetsMin: [60] });
 
-  const phone = await openPhone(patient);
+  const phone = await openPhone();
   const reminderSwitch = phone.getByRole('switch', { name: 'Appointment reminders' });
   const listReminders = () => callFake(phone, 'notifications', 'listScheduled');
 
+  await callFake(phone, 'notifications', 'setPermission', 'denied');
+  await signIn(phone, patient);
   await openSettings(phone);
   await getButton(phone, 'Allow notifications').click();
+  await leaveAndReturn(phone, 0);
   await expect.poll(listReminders).toHaveLength(1);
   await reminderSwitch.click();
   await expect.poll(listReminders).toHaveLength(0);

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Logo } from '..';
 import { useIsForeground } from '../../hooks/use-is-foreground';
@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
   content: { flex: 1 },
   cover: { alignItems: 'center', backgroundColor: colors.primary, justifyContent: 'center', pointerEvents: 'none' },
   // `display: 'none'` would discard native views and scroll positions.
-  hiddenContent: { opacity: 0, pointerEvents: 'none', ...(Platform.OS === 'web' ? { visibility: 'hidden' } : null) },
+  hiddenContent: { opacity: 0, pointerEvents: 'none' },
 });

@@ -8,10 +8,11 @@ const DSN = 'https://publickey@sentry.invalid/1';
 const SECRETS = ['Margaret', 'Hughes', 'margaret@example.org', '172/95', '999 000 0018', 'secret-access-token'];
 const PLANTED_TEXT = SECRETS.join(' ');
 
+// The SDK keeps the first `fetch` that it sees.
+const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(async () => new Response('{}'));
+
 /** Runs the real SDK and resolves to the request bodies that it sends. */
 async function collectRequestBodies(report) {
-  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockResolvedValue(new Response('{}'));
-
   report(createSecurityServices({ sentryDsn: DSN }).crashReporter);
   await Sentry.flush();
   return fetchSpy.mock.calls.map(([, { body }]) => String(body));
@@ -21,7 +22,7 @@ const listSentSecrets = (bodies) => SECRETS.filter((secret) => bodies.join('').i
 
 afterEach(async () => {
   await Sentry.close();
-  jest.restoreAllMocks();
+  fetchSpy.mockClear();
 });
 
 test('the SDK is not started without a DSN', () => {
