@@ -1,0 +1,102 @@
+import { openAppointment, pressButton } from './appointments.js';
+import { expect, getVisibleText } from './fixtures.js';
+import { reserveUdpPort } from './turn-server.js';
+
+export const MEDIA_PERMISSIONS = ['camera', 'microphone'];
+
+/** Runs in the page. Records its peer connections and captured tracks in `window.media`. */
+function recordMedia(configurationOverrides) {
+  const { mediaDevices } = navigator;
+  const getUserMedia = mediaDevices.getUserMedia.bind(mediaDevices);
+
+  window.media = { connections: [], tracks: [] };
+  window.RTCPeerConnection = class extends RTCPeerConnection {
+    constructor(configuration) {
+      super({ ...configuration, ...configurationOverrides });
+      window.media.connections.push(this);
+    }
+  };
+  mediaDevices.getUserMedia = async (constraints) => {
+    const stream = await getUserMedia(constraints);
+
+    window.media.tracks.push(...stream.getTracks());
+    return stream;
+  };
+}
+
+/** Fixtures for `test.extend`. Both open a page whose media is recorded; `iceTransportPolicy` can force a relay. */
+export const videoVisitFixtures = {
+  silentTurnServer: [
+    async ({ server }, use) => {
+      const { port, release } = await reserveUdpPort();
+
+      server.context.config.turnUrls = [`turn:127.0.0.1:${port}`];
+      await use();
+      await release();
+    },
+    { auto: true },
+  ],
+
+  openClinic: ({ openTablet }, use) =>
+    use((clinician, options) => openTablet(clinician, { ...buildPageOptions(options), path: '/clinic' })),
+
+  openVisitAppointment: ({ openPhone }, use) =>
+    use(async (patient, options) => {
+      const phone = await openPhone(patient, buildPageOptions(options));
+
+      await openAppointment(phone);
+      return phone;
+    }),
+};
+
+function buildPageOptions({ hasClock, iceTransportPolicy = 'all', permissions = MEDIA_PERMISSIONS } = {}) {
+  async function prepare(page) {
+    await page.addInitScript(recordMedia, { iceTransportPolicy });
+    if (hasClock) {
+      await page.clock.install();
+    }
+  }
+
+  return { permissions, prepare };
+}
+
+export async function enterWaitingRoom(phone) {
+  await pressButton(phone, /^(Join|Rejoin)$/);
+  await getVisibleText(phone, 'You are checked in').waitFor();
+}
+
+export function toggleDevice(page, name) {
+  return page.getByRole('switch', { name }).filter({ visible: true }).click();
+}
+
+/** What the page's newest peer connection has received, and over which type of local candidate. */
+export function getReceivedMedia(page) {
+  return page.evaluate(async () => {
+    const stats = (await window.media.connections.at(-1)?.getStats()) ?? new Map();
+    const reports = [...stats.values()];
+    const findInbound = (kind) => reports.find((report) => report.type === 'inbound-rtp' && report.kind === kind);
+    const pair = stats.get(reports.find(({ type }) => type === 'transport')?.selectedCandidatePairId);
+
+    return {
+      audio: findInbound('audio')?.packetsReceived ?? 0,
+      candidateType: stats.get(pair?.localCandidateId)?.candidateType,
+      video: findInbound('video')?.framesDecoded ?? 0,
+    };
+  });
+}
+
+/** Waits until the page receives more of each kind: decoded frames for `video`, packets for `audio`. */
+export async function expectMediaFlow(page, kinds = ['audio', 'video']) {
+  const initialMedia = await getReceivedMedia(page);
+
+  for (const kind of kinds) {
+    await expect
+      .poll(async () => (await getReceivedMedia(page))[kind], `received ${kind}`)
+      .toBeGreaterThan(initialMedia[kind] + 2);
+  }
+}
+
+export const countLiveTracks = (page) =>
+  page.evaluate(() => window.media.tracks.filter(({ readyState }) => readyState === 'live').length);
+
+export const countPeerConnections = (page) => page.evaluate(() => window.media.connections.length);
