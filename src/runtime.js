@@ -7,6 +7,7 @@ import { selectClockOffset } from './store/clock-slice';
 import { connectivityChanged, realtimeStatusChanged, selectIsOffline } from './store/connection-slice';
 import { createStore } from './store/create-store';
 import { selectUser } from './store/session-slice';
+import { createLetterCache } from './sync/letter-cache';
 import { createOfflineQueue } from './sync/offline-queue';
 
 /** Calls `listener` with each new value of `selector`. */
@@ -32,6 +33,7 @@ export function createRuntime(services) {
   const sendHttpRequest = createHttpClient({ apiBaseUrl, dispatch, network });
   const session = createSession({ cache, persistence, sendHttpRequest, store });
   const queue = createOfflineQueue({ cache, sendRequest: session.sendRequest, storage, store });
+  const letterCache = createLetterCache({ files: services.files, session, storage, store });
   const realtime = createRealtimeClient({
     apiBaseUrl,
     getAccessToken: session.getAccessToken,
@@ -74,6 +76,7 @@ export function createRuntime(services) {
       observeStore(store, (state) => selectUser(state)?.id, handleUserChange),
       // Only the socket restarts here: refetching could itself toggle `isOffline` without end.
       observeStore(store, selectIsOffline, (isOffline) => !isOffline && realtime.connectNow()),
+      letterCache.start(),
       network.subscribe(handleConnectivityHint),
       appState.subscribe((state) => (state === 'active' ? synchronize() : cache.flush())),
       realtime.subscribe((frame) => frame.type === 'authenticated' && synchronize()),
@@ -91,5 +94,5 @@ export function createRuntime(services) {
   /** The server's time in milliseconds. */
   const getNow = () => Date.now() + selectClockOffset(store.getState());
 
-  return { getNow, queue, realtime, services, session, start, store };
+  return { getNow, letterCache, queue, realtime, services, session, start, store };
 }
