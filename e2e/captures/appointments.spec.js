@@ -73,6 +73,7 @@ test('patient list states', async ({ openPhone, sample }) => {
   for (const [name, interceptRequests] of Object.entries(states)) {
     const phone = await openPhone(sample.patients.noah, { prepare: (page) => interceptRequests?.(page, LIST_PATTERN) });
 
+    await capture(phone, `home-${name}`);
     await selectTab(phone, 'Appointments');
     await capture(phone, name);
   }

@@ -145,3 +145,22 @@ test('a request declined on the form is explained to the patient', async ({ open
   await expect(getVisibleText(tablet, 'Reschedule request declined')).toBeVisible();
   await expect(getVisibleText(phone, 'Your team could not move this appointment')).toBeVisible();
 });
+
+test('a detail left open follows the join window', async ({ openPhone, server }) => {
+  const { patient } = await createBookedPatient(server, { leadMs: 15 * MINUTE_MS });
+  const phone = await openPhone(patient, { prepare: (page) => page.clock.install() });
+  const joinButton = phone.getByRole('button', { name: /^Join/ }).filter({ visible: true });
+
+  async function advanceTime(milliseconds) {
+    server.clock.advanceTime(milliseconds);
+    await phone.clock.fastForward(milliseconds);
+  }
+
+  await openAppointment(phone);
+  await expect(joinButton).toBeDisabled();
+  await advanceTime(6 * MINUTE_MS);
+  await expect(joinButton).toBeEnabled();
+  await advanceTime(30 * MINUTE_MS);
+
+  await expect(joinButton).toBeHidden();
+});

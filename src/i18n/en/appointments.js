@@ -1,6 +1,7 @@
 export const appointments = {
   title: 'Appointment',
   next: 'Next appointment',
+  loadFailed: 'We could not load your appointments.',
   periodsLabel: 'Which appointments to show',
   periods: { upcoming: 'Upcoming', past: 'Past' },
   empty: { upcoming: 'No appointments booked', past: 'No past appointments' },
