@@ -46,6 +46,8 @@ export async function startTurnServer({ allowsLoopback, secret }) {
 
   return {
     getLog: () => log,
+    pause: () => child.kill('SIGSTOP'),
+    resume: () => child.kill('SIGCONT'),
     async stop() {
       child.kill('SIGKILL');
       await exitPromise;

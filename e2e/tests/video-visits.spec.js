@@ -1,3 +1,4 @@
+import { DAY_MS, MINUTE_MS } from '../../server/src/time.js';
 import { addWaitingPatient, createVideoVisit, reportPresence } from '../../server/test/support/clinic.js';
 import { pressButton } from '../support/appointments.js';
 import { test as baseTest, callFake, expect, getVisibleText } from '../support/fixtures.js';
@@ -90,6 +91,7 @@ test('holds a direct call while the record is read, then completes the visit', a
   await admitPatient(tablet);
   await expectCall(phone, tablet);
   expect((await getReceivedMedia(phone)).candidateType).not.toBe('relay');
+  expect(await phone.evaluate(() => window.media.connections[0].remoteDescription.sdp)).toContain('msid:remote');
 
   await pressButton(tablet, 'Open record');
   await expect(tablet.getByRole('region', { name: 'Call with Margaret Hughes' })).toBeVisible();
@@ -167,9 +169,11 @@ test('stops every track on Leave, shows the departure and lets the patient rejoi
   await expectCall(phone, tablet);
 });
 
-test('holds a call that is forced through coturn', async ({ openVisit, useTurnServer }) => {
-  await useTurnServer({ allowsLoopback: true });
-
+test('holds a call that is forced through coturn, and recovers from an outage', async ({
+  openVisit,
+  useTurnServer,
+}) => {
+  const turnServer = await useTurnServer({ allowsLoopback: true });
   const { phone, tablet } = await openVisit({ iceTransportPolicy: 'relay' });
 
   await admitPatient(tablet);
@@ -178,6 +182,12 @@ test('holds a call that is forced through coturn', async ({ openVisit, useTurnSe
   for (const page of [phone, tablet]) {
     expect((await getReceivedMedia(page)).candidateType).toBe('relay');
   }
+
+  turnServer.pause();
+  await expectText(phone, /^Reconnecting$/);
+  turnServer.resume();
+  await expect(phone.getByTestId('remote-video')).toBeVisible();
+  await expectCall(phone, tablet);
 });
 
 test('offers the phone number when the production relay refuses a private peer', async ({
@@ -195,7 +205,7 @@ test('offers the phone number when the production relay refuses a private peer',
 });
 
 test('checks the camera and microphone days before the visit', async ({ openVisitAppointment, server }) => {
-  const { patient } = await createVideoVisit(server, { leadMs: 3 * 86_400_000 });
+  const { patient } = await createVideoVisit(server, { leadMs: 3 * DAY_MS });
   const phone = await openVisitAppointment(patient);
 
   await expect(phone.getByRole('button', { name: /^Join from/ })).toBeDisabled();
@@ -205,4 +215,39 @@ test('checks the camera and microphone days before the visit', async ({ openVisi
 
   await pressButton(phone, 'Done');
   await expect.poll(() => countLiveTracks(phone)).toBe(0);
+});
+
+test('enables Join on an open detail when the window opens, and asks before Back leaves', async ({
+  openVisitAppointment,
+  server,
+}) => {
+  const { appointment, patient } = await createVideoVisit(server, { leadMs: 15 * MINUTE_MS });
+  const phone = await openVisitAppointment(patient, { hasClock: true });
+
+  await expect(phone.getByRole('button', { name: /^Join from/ })).toBeDisabled();
+  server.clock.setTime(appointment.joinOpensAt);
+  await phone.clock.fastForward(5 * MINUTE_MS);
+  await enterWaitingRoom(phone);
+
+  await pressButton(phone, 'Back');
+  await phone.getByRole('dialog').getByRole('button', { name: 'Leave' }).click();
+  await expectAppointment(phone);
+});
+
+test('brings a patient from Help to the call, and moves it to a second device', async ({
+  openVisit,
+  openVisitAppointment,
+}) => {
+  const { phone, tablet, visit } = await openVisit();
+
+  await pressButton(phone, 'Help');
+  await admitPatient(tablet);
+  await expect(phone.getByTestId('remote-video')).toBeVisible();
+
+  const secondPhone = await openVisitAppointment(visit.patient);
+
+  await pressButton(secondPhone, 'Rejoin');
+  await expectText(phone, 'This visit is now open on another device');
+  await expectMediaFlow(secondPhone);
+  expect(await countLiveTracks(phone)).toBe(0);
 });

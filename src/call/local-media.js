@@ -48,10 +48,12 @@ export function createLocalMedia({ appState, mediaPermissions, webrtc }, { hasPr
     if (!isEnabled[device]) {
       return 'off';
     }
+    return device === 'camera' && isCameraPaused() ? 'paused' : 'on';
+  }
 
-    const isPaused = device === 'camera' && webrtc.pausesCameraInBackground && appState.getState() === 'background';
-
-    return isPaused ? 'paused' : 'on';
+  // A camera never starts in the background, where an admission would film someone who is using another app.
+  function isCameraPaused() {
+    return appState.getState() === 'background' && (webrtc.pausesCameraInBackground || !getState().videoTrack);
   }
 
   function update(changes) {

@@ -5,7 +5,7 @@ import { Icon } from '../icon';
 import { Text } from '../text';
 import { Touchable } from '../touchable';
 
-const CIRCLE_SIZE = 56;
+const CIRCLE_SIZE = 54;
 const COMPACT_CIRCLE_SIZE = 48;
 
 const VARIANTS = {
@@ -26,8 +26,10 @@ export function CallButton({ accessibilityLabel, icon, isCompact = false, isDang
       style={isCompact ? null : styles.button}
       onPress={onPress}
     >
-      <View style={[styles.circle, isCompact && styles.compactCircle, { backgroundColor: colors[background] }]}>
-        <Icon color={foreground} name={icon} size={isCompact ? 22 : 26} />
+      <View style={[styles.circle, isCompact && styles.compactCircle]}>
+        <View style={[styles.fill, { backgroundColor: colors[background] }]}>
+          <Icon color={foreground} name={icon} size={isCompact ? 22 : 26} />
+        </View>
       </View>
       {isCompact ? null : (
         <Text align="center" color="onPrimary" maxFontSizeMultiplier={1.2} variant="caption">
@@ -40,12 +42,13 @@ export function CallButton({ accessibilityLabel, icon, isCompact = false, isDang
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', flexBasis: 0, flexGrow: 1, gap: spacing.xs, maxWidth: 88 },
+  // Opaque under the translucent fill, so that the icon stays visible over a bright picture.
   circle: {
-    alignItems: 'center',
+    backgroundColor: colors.videoGradientEnd,
     borderRadius: radii.round,
     height: CIRCLE_SIZE,
-    justifyContent: 'center',
     width: CIRCLE_SIZE,
   },
   compactCircle: { height: COMPACT_CIRCLE_SIZE, width: COMPACT_CIRCLE_SIZE },
+  fill: { alignItems: 'center', borderRadius: radii.round, flex: 1, justifyContent: 'center' },
 });

@@ -11,10 +11,12 @@ import { Row } from '../layout';
 import { Text } from '../text';
 import { VideoBackdrop } from './video-backdrop';
 
-/** The time since the admission. */
-export function CallTimer({ prefix, room }) {
+/** The time since the admission, while connected. */
+export function CallTimer({ call, prefix }) {
+  const { phase, room } = useObservableState(call);
   const now = useNow(SECOND_MS);
-  const duration = room.clinician && formatCallDuration(now - Date.parse(room.clinician.joinedAt));
+  const duration =
+    phase === 'connected' && room.clinician && formatCallDuration(now - Date.parse(room.clinician.joinedAt));
 
   return (
     <Text color="onPrimary" maxFontSizeMultiplier={1.4} style={styles.timer} variant="detail">

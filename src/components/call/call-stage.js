@@ -63,7 +63,7 @@ export function CallStage({ call, end, failure, fit, headingLevel, remote, selfV
           <Text color="onPrimary" headingLevel={headingLevel} numberOfLines={2} variant="heading">
             {remote.displayName}
           </Text>
-          <CallTimer prefix={remote.identity} room={room} />
+          <CallTimer call={call} prefix={remote.identity} />
         </Stack>
         {phase === 'failed' ? null : <SelfView media={call.media} size={selfViewSize} />}
       </Row>

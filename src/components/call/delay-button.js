@@ -11,6 +11,7 @@ import { Row } from '../layout';
 import { Text } from '../text';
 
 const DELAYS_MIN = [0, 5, 10, 15, 20, 30, 45, 60];
+const DIALOG_WIDTH = 560;
 
 function DelayDialog({ delayMin, onDismiss }) {
   const [setClinicDelay] = useSetClinicDelayMutation();
@@ -23,6 +24,7 @@ function DelayDialog({ delayMin, onDismiss }) {
     <Dialog
       actions={<Button label={t('common.cancel')} variant="text" onPress={onDismiss} />}
       title={t('call.delay.title')}
+      width={DIALOG_WIDTH}
       onDismiss={onDismiss}
     >
       <Text color="textSecondary">{t('call.delay.message')}</Text>
@@ -60,5 +62,5 @@ export function DelayButton({ delayMin }) {
 }
 
 const styles = StyleSheet.create({
-  option: { flexBasis: 96, flexGrow: 1 },
+  option: { flexBasis: 116, flexGrow: 1 },
 });

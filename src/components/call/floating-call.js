@@ -19,10 +19,10 @@ import { VideoBackdrop, VideoScrim } from './video-backdrop';
 // Clears a screen's header and its footer.
 const VERTICAL_OFFSET = 96;
 const CORNERS = [
-  { bottom: VERTICAL_OFFSET, right: spacing.xl },
   { bottom: VERTICAL_OFFSET, left: spacing.xl },
   { left: spacing.xl, top: VERTICAL_OFFSET },
   { right: spacing.xl, top: VERTICAL_OFFSET },
+  { bottom: VERTICAL_OFFSET, right: spacing.xl },
 ];
 
 function CallTile({ call, corner, onMove, onOpen, visit }) {
@@ -45,7 +45,7 @@ function CallTile({ call, corner, onMove, onOpen, visit }) {
           {displayName}
         </Text>
         <Stack>
-          <CallTimer room={room} />
+          <CallTimer call={call} />
         </Stack>
       </Row>
       <Stack align="center" aria-live="polite" gap="xs">
@@ -91,6 +91,6 @@ const styles = StyleSheet.create({
     minHeight: 220,
     padding: spacing.md,
     position: 'absolute',
-    width: 280,
+    width: 264,
   },
 });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { listWaitingVisits } from '../../domain/video-visits';
+import { useClinicianCall } from '../../hooks/use-clinician-call';
 import { t } from '../../i18n';
 import { ROUTES } from '../../navigation/routes';
 import { radii, spacing } from '../../theme';
@@ -14,6 +15,7 @@ import { VideoBackdrop } from './video-backdrop';
 /** Where the call appears, between visits. */
 export function IdleStage({ style, visits }) {
   const navigation = useNavigation();
+  const { startCall, startingVisitId } = useClinicianCall();
   const waitingVisits = listWaitingVisits(visits);
   const isAnyoneWaiting = waitingVisits.length > 0;
   const title = isAnyoneWaiting
@@ -35,6 +37,14 @@ export function IdleStage({ style, visits }) {
           {t(isAnyoneWaiting ? 'call.clinic.waitingMessage' : 'call.clinic.idleMessage')}
         </Text>
       </Stack>
+      {isAnyoneWaiting ? (
+        <Button
+          icon="video"
+          isLoading={startingVisitId === waitingVisits[0].id}
+          label={t('call.clinic.startVisit', { name: waitingVisits[0].patient.displayName })}
+          onPress={() => startCall(waitingVisits[0])}
+        />
+      ) : null}
       <Button
         isCompact
         label={t('call.join.checkDevices')}

@@ -50,6 +50,6 @@ export function SelfPreview({ media }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { borderRadius: radii.card, paddingBottom: spacing.md },
+  frame: { borderRadius: radii.card, flexGrow: 1, paddingBottom: spacing.md },
   placeholder: { flexGrow: 1, padding: spacing.lg },
 });

@@ -10,8 +10,10 @@ const BACKDROP_STOPS = [
 ];
 const SCRIM_STOPS = [
   { offset: 0, stopColor: colors.videoScrim, stopOpacity: 0.72 },
-  { offset: 0.26, stopColor: colors.videoScrim, stopOpacity: 0 },
+  { offset: 0.11, stopColor: colors.videoScrim, stopOpacity: 0.55 },
+  { offset: 0.28, stopColor: colors.videoScrim, stopOpacity: 0 },
   { offset: 0.66, stopColor: colors.videoScrim, stopOpacity: 0 },
+  { offset: 0.9, stopColor: colors.videoScrim, stopOpacity: 0.62 },
   { offset: 1, stopColor: colors.videoScrim, stopOpacity: 0.86 },
 ];
 

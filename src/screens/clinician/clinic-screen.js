@@ -15,7 +15,6 @@ import { useLayout } from '../../hooks/use-layout';
 import { useNow } from '../../hooks/use-now';
 import { useUser } from '../../hooks/use-user';
 import { t } from '../../i18n';
-import { spacing } from '../../theme';
 
 const SCOPE_OPTIONS = ['own', 'team'].map((value) => ({ label: t(`call.clinic.scope.${value}`), value }));
 
@@ -69,10 +68,10 @@ export function ClinicScreen() {
 }
 
 const styles = StyleSheet.create({
-  narrowList: { flex: 1, minHeight: 5 * spacing.xxl },
+  narrowList: { flex: 1, minHeight: 160 },
   narrowPanes: { flexDirection: 'column-reverse' },
   narrowStage: { flexGrow: 0 },
-  wideIdleStage: { minHeight: 500 },
+  wideIdleStage: { minHeight: 520 },
   wideList: { width: 360 },
   widePanes: { flexDirection: 'row' },
   wideStage: { flex: 1 },

@@ -39,7 +39,7 @@ function DeviceCheck() {
   }, [media]);
 
   return (
-    <Stack gap="md" style={styles.content}>
+    <Stack gap="md" style={[styles.content, styles.body]}>
       <SelfPreview media={media} />
       <PermissionHint media={media} />
       {microphone === 'on' ? (
@@ -75,5 +75,6 @@ export function DeviceCheckScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
+  body: { flexGrow: 1 },
   content: { maxWidth: sizes.formWidth },
 });
