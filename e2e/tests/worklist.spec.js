@@ -76,3 +76,34 @@ test('the counts filter, and each row opens what it is about', async ({ openTabl
   await tablet.getByRole('button', { name: /^Read: / }).click();
   await expect(getVisibleText(tablet, 'How bad is your pain?')).toBeVisible();
 });
+
+test('a flag is reviewed by keyboard alone, and a failed save keeps the note', async ({ openTablet, server }) => {
+  const group = await createBpGroup(server);
+
+  await saveBp(group, '172/95');
+
+  const tablet = await openTablet(group.clinician);
+  const dialog = tablet.getByRole('dialog');
+
+  async function pressTabUntilFocused(locator) {
+    await locator.waitFor();
+    while (!(await locator.evaluate((element) => element === document.activeElement))) {
+      await tablet.keyboard.press('Tab');
+    }
+  }
+
+  async function activate(scope, name) {
+    await pressTabUntilFocused(scope.getByRole('button', { name }));
+    await tablet.keyboard.press('Enter');
+  }
+
+  await activate(tablet, /^Review: /);
+  await activate(tablet, /^Mark as reviewed: /);
+  await pressTabUntilFocused(dialog.getByRole('textbox'));
+  await tablet.keyboard.type('Phoned');
+  await tablet.route(/reading-reviews/, (route) => route.abort(), { times: 1 });
+  await activate(dialog, 'Mark as reviewed');
+  await activate(dialog, 'Retry');
+
+  await expect(getVisibleText(tablet, 'Review note (team only): Phoned')).toBeVisible();
+});

@@ -7,7 +7,11 @@ import { useNow } from '../../hooks/use-now';
 import { useUser } from '../../hooks/use-user';
 import { t } from '../../i18n';
 
-const ICONS_BY_VERB = { exported: 'tray-arrow-down', listed: 'eye-outline', viewed: 'eye-outline' };
+const VIEW_VERBS = ['listed', 'opened', 'read', 'viewed'];
+const ICONS_BY_VERB = {
+  exported: 'tray-arrow-down',
+  ...Object.fromEntries(VIEW_VERBS.map((verb) => [verb, 'eye-outline'])),
+};
 
 /** An action without a sentence of its own is described by its section. */
 function describeAction(action) {

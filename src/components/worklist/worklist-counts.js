@@ -2,14 +2,11 @@ import { StyleSheet } from 'react-native';
 
 import { Card, Row, Text } from '..';
 import { t } from '../../i18n';
-import { useCountWorklistItemsQuery } from '../../store/api/worklist-api';
 
 const KINDS = ['flagged_reading', 'missing_readings', 'unread_answers', 'reschedule_request'];
 
 /** The total of each kind. Pressing one filters the list, and pressing it again clears the filter. */
-export function WorklistCounts({ onChange, selectedKind }) {
-  const { currentData: counts, isError } = useCountWorklistItemsQuery();
-
+export function WorklistCounts({ onChange, query: { currentData: counts, isError }, selectedKind }) {
   return (
     <Row wrap align="stretch" aria-label={t('worklist.filterLabel')} gap="md" role="group">
       {KINDS.map((kind) => {

@@ -4,7 +4,11 @@ import { useSelector } from 'react-redux';
 import { Button, EmptyState, Notice, PagedList, Row, Stack, Text } from '..';
 import { useLayout } from '../../hooks/use-layout';
 import { t } from '../../i18n';
-import { useListWorklistItemsInfiniteQuery, WORKLIST_POLLING } from '../../store/api/worklist-api';
+import {
+  useCountWorklistItemsQuery,
+  useListWorklistItemsInfiniteQuery,
+  WORKLIST_POLLING,
+} from '../../store/api/worklist-api';
 import { selectConnection } from '../../store/connection-slice';
 import { spacing } from '../../theme';
 import { WorklistCounts } from './worklist-counts';
@@ -28,7 +32,10 @@ function NotLiveNotice() {
 export function Worklist() {
   const { gutter } = useLayout();
   const [kind, setKind] = useState();
-  const query = useListWorklistItemsInfiniteQuery({ kind }, WORKLIST_POLLING);
+  const countQuery = useCountWorklistItemsQuery(undefined, WORKLIST_POLLING);
+  const itemQuery = useListWorklistItemsInfiniteQuery({ kind }, WORKLIST_POLLING);
+  // The list's Retry also reloads the counts.
+  const query = { ...itemQuery, refetch: () => Promise.all([countQuery.refetch(), itemQuery.refetch()]) };
   const empty = (
     <EmptyState
       icon="check"
@@ -44,7 +51,7 @@ export function Worklist() {
       <Stack gap="md" style={{ paddingBottom: kind ? spacing.xs : spacing.lg, paddingHorizontal: gutter }}>
         <NotLiveNotice />
         <Stack gap="xs">
-          <WorklistCounts selectedKind={kind} onChange={setKind} />
+          <WorklistCounts query={countQuery} selectedKind={kind} onChange={setKind} />
           {kind ? (
             <Row wrap gap="md">
               <Text variant="detail">{t('worklist.filteredBy', { kind: t(`worklist.kinds.${kind}`) })}</Text>

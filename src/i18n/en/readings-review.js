@@ -151,12 +151,20 @@ export const readingsReview = {
         requested: 'Asked to move an appointment',
         updated: 'Changed an appointment',
       },
-      letters: { sent: 'Sent a letter', withdrawn: 'Withdrew a letter' },
+      letters: { read: 'Opened a letter', sent: 'Sent a letter', withdrawn: 'Withdrew a letter' },
       questionnaires: {
         assigned: 'Sent a questionnaire',
         reviewed: 'Read questionnaire answers',
         submitted: 'Answered a questionnaire',
         withdrawn: 'Withdrew a questionnaire',
+      },
+      self_management: {
+        assigned: 'Assigned a resource',
+        created: 'Set a goal',
+        opened: 'Opened a resource',
+        removed: 'Deleted a diary entry',
+        updated: 'Updated a goal or the diary',
+        withdrawn: 'Withdrew a resource',
       },
       recovery: {
         assigned: 'Assigned a recovery plan',
@@ -168,6 +176,8 @@ export const readingsReview = {
         activated: 'Set up the account',
         invited: 'Sent an invitation',
         revoked: 'Ended access to Nearwell',
+        shared: 'Added another care team',
+        transferred: 'Transferred care to another team',
       },
       readings: {
         assigned: 'Assigned a measure',
