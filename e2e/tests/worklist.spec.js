@@ -70,6 +70,7 @@ test('the counts filter, and each row opens what it is about', async ({ openTabl
   await expect(tablet.getByRole('button', { name: /^(Read|Rebook): / })).toHaveText(['Rebook']);
   await tablet.getByRole('button', { name: /^Rebook: / }).click();
   await expect(tablet).toHaveURL(new RegExp(appointment.id));
+  await expect(getVisibleText(tablet, /No transport/)).toBeVisible();
 
   await tablet.goBack();
   await tablet.getByRole('button', { name: 'Show everything' }).click();
