@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../server/src/time.js';
 import {
   assignMeasure,
   buildReading,
@@ -96,7 +97,7 @@ test('long content', async ({ openPhone, server }) => {
   const limits = { highAlert: 1000, maxValue: 100_000, minValue: 0 };
   const custom = await assignMeasure(group, { ...limits, label, type: 'custom', unit: 'millilitres per day' });
   const glucose = await assignMeasure(group, { type: 'glucose' });
-  const takenAt = new Date(Date.now() - 2 * 86_400_000).toISOString();
+  const takenAt = new Date(Date.now() - 2 * DAY_MS).toISOString();
 
   await postReading(patient, buildReading(custom, { takenAt, value1: 950 }));
   await postReading(
@@ -116,6 +117,31 @@ test('long content', async ({ openPhone, server }) => {
   await captureScreen(phone, 'monitoring/measure-detail-long');
   await getButton(phone, /^12345/).click();
   await captureScreen(phone, 'monitoring/reading-long');
+});
+
+test('old readings and a late flag', async ({ openPhone, server }) => {
+  const { assignment, clinician, patient } = await createMonitoredPatient(server, { type: 'glucose' });
+  const takenAt = new Date(Date.now() - 85 * DAY_MS).toISOString();
+
+  await postReading(patient, buildReading(assignment, { takenAt, value1: 6.2 }));
+
+  const phone = await openPhone(patient);
+
+  await openMeasure(phone, 'Glucose');
+  await waitForText(phone, 'No readings in the last 30 days');
+  await captureScreen(phone, 'monitoring/measure-detail-empty-period');
+  await callFake(phone, 'network', 'setOffline', true);
+  await clinician.strictApi.patch(`/measure-assignments/${assignment.id}`, { lowAlert: 4 });
+  await getButton(phone, 'Add reading').click();
+  await saveReading(phone, ['2,8']);
+  await getButton(phone, 'Done').click();
+  await callFake(phone, 'network', 'setOffline', false);
+  await phone.getByRole('tab', { name: '90 days' }).click();
+  await waitForText(phone, 'Alert below 4');
+  await captureScreen(phone, 'monitoring/measure-detail-gap');
+  await getButton(phone, 'Back').click();
+  await openTab(phone, 'Home');
+  await captureScreen(phone, 'monitoring/home-late-flag');
 });
 
 test('not sent', async ({ openPhone, server }) => {
