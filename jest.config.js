@@ -5,7 +5,7 @@ module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/src', '<rootDir>/dev'],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: ['<rootDir>/dev/testing/jest-setup.js'],
   testTimeout: 60_000,
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|@noble|@notifee|@dr.pogodin|@sentry|@reduxjs|immer|react-redux|standard-navigation|yaml/))',
