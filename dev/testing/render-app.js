@@ -19,15 +19,17 @@ export function findText(text) {
 
 /** Clears each test's timers, such as the query cache's 60 s expiry, which would keep the Jest process alive. */
 export function setUpTimerCleanup() {
-  let setTimeoutSpy;
+  const realSetTimeout = setTimeout;
+  const timers = [];
 
+  // Not a Jest spy, which Testing Library would take for fake timers.
   beforeEach(() => {
-    setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
+    globalThis.setTimeout = (...parameters) => timers[timers.push(realSetTimeout(...parameters)) - 1];
   });
   afterEach(async () => {
     await cleanup();
-    setTimeoutSpy.mock.results.forEach(({ value }) => clearTimeout(value));
-    setTimeoutSpy.mockRestore();
+    globalThis.setTimeout = realSetTimeout;
+    timers.splice(0).forEach(clearTimeout);
   });
 }
 
