@@ -26,7 +26,7 @@ test.each([
   expect(await renderPages()).toEqual([expect.stringContaining(expectedText)]);
 });
 
-test.each(['Siân Łukasz Nguyễn Şahin Ōtani', 'Γιώργος Людмила', 'SpO₂ ≥ 94%, 5 µg → ½ ✓', '<b>(a)\\ & {{b}}</b>'])(
+test.each(['Siân Łukasz Nguyễn Şahin Ōtani', 'Γιώργος Людмила', 'SpO₂ ≥ 94%, 5 μg → ½ ✓', '<b>(a)\\ & {{b}}</b>'])(
   'keeps the characters of "%s"',
   async (body) => {
     const [page] = await renderPages({ body });

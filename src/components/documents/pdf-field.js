@@ -27,11 +27,11 @@ function ChosenFile({ file: { byteCount, fileName, isUploading }, onRemove }) {
 
 /**
  * Picks a PDF and uploads it to `teamId` at once. The field's value is null or the API's StoredFile; validate it with
- * `buildPdfSchema`, which outputs the file id.
+ * `buildPdfSchema`, which outputs the file id. `dependentNames` are the fields to validate again when it changes.
  */
-export function PdfField({ control, hint = t('letters.files.hint'), isOptional, label, name, teamId }) {
+export function PdfField({ control, dependentNames, hint = t('letters.files.hint'), isOptional, label, name, teamId }) {
   const { services, session } = useRuntime();
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({ control, name, rules: { deps: dependentNames } });
   const [uploadError, setUploadError] = useState(null);
   // The upload whose result is still expected; removing the file clears it.
   const uploadRef = useRef(null);

@@ -24,7 +24,7 @@ export function DeliveryCard({ letter: { readAt, sentAt, withdrawalReason, withd
       {withdrawnAt ? (
         <ListRow
           icon="undo-variant"
-          subtitle={`${formatDayAndTime(withdrawnAt, now)} · ${withdrawnByName}`}
+          subtitle={`${formatDayAndTime(withdrawnAt, now)}\n${withdrawnByName}`}
           title={t('letters.status.withdrawn')}
           tone="neutral"
         >

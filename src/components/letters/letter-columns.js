@@ -1,28 +1,23 @@
 import { StyleSheet } from 'react-native';
 
-import { Row, Stack } from '..';
+import { Stack } from '..';
 import { useLayout } from '../../hooks/use-layout';
 
-/** A letter with `aside` beside it on a wide screen, and above it otherwise. */
+/** A letter with `aside` beside it on a wide screen, and above it otherwise. Rotation remounts neither. */
 export function LetterColumns({ aside, children }) {
-  return useLayout().isWide ? (
-    <Row align="flex-start" gap="lg" style={styles.columns}>
-      <Stack fill gap="lg">
-        {children}
-      </Stack>
-      <Stack gap="md" style={styles.aside}>
+  const { isWide } = useLayout();
+
+  return (
+    <Stack gap="lg" style={isWide ? styles.columns : null}>
+      <Stack gap="md" style={isWide ? styles.aside : null}>
         {aside}
       </Stack>
-    </Row>
-  ) : (
-    <Stack gap="lg">
-      <Stack gap="md">{aside}</Stack>
-      {children}
+      <Stack fill={isWide}>{children}</Stack>
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
   aside: { width: 290 },
-  columns: { maxWidth: 1_100 },
+  columns: { alignItems: 'flex-start', flexDirection: 'row-reverse', maxWidth: 1_100 },
 });

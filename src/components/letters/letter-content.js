@@ -1,7 +1,31 @@
+import { StyleSheet } from 'react-native';
+
 import { Avatar, CardList, Divider, ListRow, Row, Stack, Text } from '..';
 import { formatFullDate } from '../../domain/dates';
 import { formatFileSize } from '../../domain/files';
 import { t } from '../../i18n';
+
+const BULLET_PATTERN = /^•\s+/m;
+
+/** Gives a bulleted line a hanging indent. */
+function Paragraph({ text }) {
+  const renderLine = (line, index) => (
+    <Row key={index} align="flex-start" gap="sm">
+      {BULLET_PATTERN.test(line) ? (
+        <Text aria-hidden style={styles.bullet}>
+          •
+        </Text>
+      ) : null}
+      <Text selectable>{line.replace(BULLET_PATTERN, '')}</Text>
+    </Row>
+  );
+
+  return BULLET_PATTERN.test(text) ? (
+    <Stack gap="xs">{text.split('\n').map(renderLine)}</Stack>
+  ) : (
+    <Text selectable>{text}</Text>
+  );
+}
 
 /** A letter as the patient reads it: title, author, text and the row that opens its PDF. */
 export function LetterContent({ letter, onOpenPdf }) {
@@ -29,17 +53,20 @@ export function LetterContent({ letter, onOpenPdf }) {
         <Avatar name={authorName} />
         <Stack fill>
           <Text variant="strong">{authorName}</Text>
-          <Text variant="detail">{`${teamName} · ${formatFullDate(sentAt)}`}</Text>
+          <Text variant="detail">{`${teamName} · ${formatFullDate(sentAt).replaceAll(' ', '\u00a0')}`}</Text>
         </Stack>
       </Row>
       <Divider />
       {hasAttachment ? pdfRow : null}
       {paragraphs.map((paragraph, index) => (
-        <Text key={index} selectable>
-          {paragraph}
-        </Text>
+        <Paragraph key={index} text={paragraph} />
       ))}
+      {body ? <Text variant="strong">{authorName}</Text> : null}
       {hasAttachment ? null : pdfRow}
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  bullet: { flexShrink: 0 },
+});

@@ -24,6 +24,7 @@ export function LetterFields({ control, patient }) {
       <PdfField
         isOptional
         control={control}
+        dependentNames={['body']}
         hint={t('letters.form.attachmentHint')}
         label={t('letters.form.attachment')}
         name="file"

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Card, Divider, Notice, PatientName, Text } from '..';
+import { Card, Divider, Notice, PatientName, Stack, Text } from '..';
 import { useRuntime } from '../../hooks/use-runtime';
 import { t } from '../../i18n';
 import { fetchBytes } from '../../sync/file-requests';
@@ -33,7 +33,10 @@ export function LetterPreview({ draft, patient }) {
         <Text variant="label">{t('letters.form.recipient')}</Text>
         <PatientName patient={patient} />
         <Divider />
-        <Text variant="strong">{draft.title}</Text>
+        <Stack>
+          <Text variant="strong">{draft.title}</Text>
+          <Text variant="detail">{t(`letters.kinds.${draft.kind}`)}</Text>
+        </Stack>
         {draft.fileId && draft.body ? <Text variant="detail">{draft.body}</Text> : null}
       </Card>
       {draft.fileId ? <Notice message={t('letters.form.checkAttachment')} /> : null}
@@ -43,7 +46,7 @@ export function LetterPreview({ draft, patient }) {
   return (
     <LetterColumns aside={aside}>
       <Card style={[styles.page, { height: Math.max(MIN_PDF_HEIGHT, height - FRAME_HEIGHT) }]}>
-        <PdfDocument loadBytes={loadBytes} title={t('letters.form.previewTitle')} />
+        <PdfDocument loadBytes={loadBytes} title={t('letters.form.previewLabel')} />
       </Card>
     </LetterColumns>
   );
