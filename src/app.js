@@ -10,28 +10,11 @@ import { LockGate } from './components/lock/lock-gate';
 import { RuntimeContext, useRuntime } from './hooks/use-runtime';
 import { UserContext } from './hooks/use-user';
 import { RootNavigator } from './navigation/root-navigator';
-import { createRuntime } from './runtime';
+import { createProtectedRuntime } from './protected-runtime';
 import { StartScreen } from './screens/auth/start-screen';
-import { createAppLock } from './session/app-lock';
-import { createIdleMonitor } from './session/idle-monitor';
 import { selectSession } from './store/session-slice';
 import { colors } from './theme';
 import { paperTheme } from './theme/library-themes';
-
-/** Adds what protects an unattended device: `appLock` on a phone or tablet, and `idleMonitor` in a browser. */
-function createProtectedRuntime(services) {
-  const runtime = createRuntime(services);
-  const appLock = services.deviceAuthentication ? createAppLock(runtime) : null;
-  const idleMonitor = services.activity ? createIdleMonitor(runtime) : null;
-
-  function start() {
-    const stopFunctions = [appLock?.start(), idleMonitor?.start(), runtime.start()];
-
-    return () => stopFunctions.forEach((stop) => stop?.());
-  }
-
-  return { ...runtime, appLock, idleMonitor, start };
-}
 
 function SessionContent() {
   const { appLock } = useRuntime();

@@ -21,7 +21,7 @@ test('patient settings', async ({ openPhone, sample }) => {
   await getButton(phone, 'Who has seen my record').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'settings/settings-middle');
   await captureAfterPress(phone, 'Sign out', 'sign-out');
-  await captureAfterPress(phone, 'Stay signed in', 'settings-end');
+  await getButton(phone, 'Stay signed in').click();
   await captureAfterPress(phone, 'Edit your details', 'edit-profile');
   await getButton(phone, 'Back').click();
   await captureAfterPress(phone, 'Change password', 'change-password');

@@ -9,6 +9,7 @@ import { Button } from './button';
 import { FeedbackProvider } from './feedback-provider';
 import { SignOutButton } from './settings/sign-out-button';
 import { EmptyState } from './states';
+import { Text } from './text';
 
 function CrashScreen({ onRestart }) {
   const { store } = useRuntime();
@@ -26,6 +27,11 @@ function CrashScreen({ onRestart }) {
         <EmptyState icon="alert-circle-outline" message={t('settings.crash.message')} title={t('settings.crash.title')}>
           <Button icon="refresh" label={t('settings.crash.restart')} onPress={restart} />
           {user ? <SignOutButton variant="text" /> : null}
+          {user?.role === 'clinician' ? null : (
+            <Text align="center" variant="detail">
+              {t('auth.providerNotice')}
+            </Text>
+          )}
         </EmptyState>
       </ScrollView>
     </FeedbackProvider>

@@ -32,6 +32,7 @@ export function createAppLock({ services: { appState, deviceAuthentication, pers
   const runStorageTask = createMutex();
   let isForeground = false;
   let loginCount = 0;
+  let deferredTask = null;
 
   const readCapabilities = () => deviceAuthentication.getCapabilities().catch(() => NO_CAPABILITIES);
   const readRecord = () => runStorageTask(() => storage.getItem(STORAGE_KEY).then(JSON.parse)).catch(() => null);
@@ -73,6 +74,7 @@ export function createAppLock({ services: { appState, deviceAuthentication, pers
 
   function handleSignOut() {
     loginCount += 1;
+    deferredTask = null;
     state.setValue(null);
     runStorageTask(() => storage.removeItem(STORAGE_KEY)).catch(() => {});
   }
@@ -109,22 +111,29 @@ export function createAppLock({ services: { appState, deviceAuthentication, pers
     };
   }
 
+  /** Runs `task` now, or keeps the latest one for the unlock. A tap can arrive just before the foreground event. */
+  function runWhenUnlocked(task) {
+    const record = state.getValue();
+
+    if (record.isLocked || (!isForeground && hasTimedOut(record))) {
+      deferredTask = task;
+    } else {
+      task();
+    }
+  }
+
+  /** Call it only once the user is verified. */
+  function unlock() {
+    updateState({ isLocked: false, lastActiveAt: Date.now() });
+    deferredTask?.();
+    deferredTask = null;
+  }
+
   return {
+    runWhenUnlocked,
     setBiometrics: (biometrics) => updateState({ biometrics }),
     start,
     state,
-    /** Call it only once the user is verified. */
-    unlock: () => updateState({ isLocked: false, lastActiveAt: Date.now() }),
+    unlock,
   };
-}
-
-/** The offline way to unlock that a lock state allows: biometrics, passcode or null. */
-export function getDeviceUnlockMethod({ biometrics, capabilities, isDeviceTrusted }) {
-  if (!isDeviceTrusted) {
-    return null;
-  }
-  if (biometrics === 'enabled' && capabilities.biometryType) {
-    return 'biometrics';
-  }
-  return capabilities.canPromptPasscode ? 'passcode' : null;
 }

@@ -4,7 +4,8 @@ import { MINUTE_MS, SECOND_MS } from '../domain/dates';
 import { createMemoryStorage } from '../services/memory-storage';
 import { createStore } from '../store/create-store';
 import { signedIn, signedOut } from '../store/session-slice';
-import { createAppLock, getDeviceUnlockMethod } from './app-lock';
+import { createAppLock } from './app-lock';
+import { getDeviceUnlockMethod } from './unlock-method';
 
 const USER = { id: 'patient-1', role: 'patient' };
 
@@ -124,6 +125,31 @@ test('a launch in the background does not restart the timeout', async () => {
   await leaveAndReturn(MINUTE_MS);
 
   expect(getLockState().isLocked).toBe(true);
+});
+
+test('a task that arrives just before the app locks runs once, at the unlock', () => {
+  const task = jest.fn();
+
+  app.setState('background');
+  moveClock(5 * MINUTE_MS);
+  app.appLock.runWhenUnlocked(task);
+  app.setState('active');
+  expect(task).not.toHaveBeenCalled();
+
+  app.appLock.unlock();
+  app.appLock.unlock();
+  expect(task).toHaveBeenCalledTimes(1);
+});
+
+test('a deferred task does not run for the next user', async () => {
+  const task = jest.fn();
+
+  await leaveAndReturn(5 * MINUTE_MS);
+  app.appLock.runWhenUnlocked(task);
+  await signInAgain();
+  app.appLock.unlock();
+
+  expect(task).not.toHaveBeenCalled();
 });
 
 test('a restart does not unlock', async () => {

@@ -8,7 +8,7 @@ import { useVerifyPasswordMutation } from '../../store/api/password-api';
 
 const schema = v.object({ password: v.pipe(v.string(), v.nonEmpty(t('auth.passwordRequired'))) });
 
-export function PasswordUnlockForm() {
+export function PasswordUnlockForm({ autoFocus }) {
   const { appLock } = useRuntime();
   const [verifyPassword] = useVerifyPasswordMutation();
   const form = useAppForm({
@@ -23,6 +23,7 @@ export function PasswordUnlockForm() {
       <TextField
         isPassword
         autoComplete="current-password"
+        autoFocus={autoFocus}
         control={form.control}
         enterKeyHint="go"
         hint={t('settings.lock.forgotPassword')}

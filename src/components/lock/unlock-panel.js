@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button, IconCircle, Notice, Row, Stack, Text } from '..';
 import { useAction } from '../../hooks/use-action';
@@ -6,7 +7,8 @@ import { useIsForeground } from '../../hooks/use-is-foreground';
 import { useLockState } from '../../hooks/use-lock-state';
 import { useRuntime } from '../../hooks/use-runtime';
 import { t } from '../../i18n';
-import { getDeviceUnlockMethod } from '../../session/app-lock';
+import { getDeviceUnlockMethod } from '../../session/unlock-method';
+import { spacing } from '../../theme';
 import { BrandedScreen } from '../auth/branded-screen';
 import { SignOutButton } from '../settings/sign-out-button';
 import { PasswordUnlockForm } from './password-unlock-form';
@@ -37,7 +39,7 @@ function useDeviceUnlock(method) {
     }
   }, [isForeground, method]);
 
-  return { hasFailed, unlockWithDevice };
+  return { clearFailure: () => setHasFailed(false), hasFailed, unlockWithDevice };
 }
 
 function describeDeviceButton(method, biometryType) {
@@ -53,13 +55,18 @@ function describeDeviceButton(method, biometryType) {
 export function UnlockPanel({ onOpenHelp }) {
   const lockState = useLockState();
   const method = getDeviceUnlockMethod(lockState);
-  const { hasFailed, unlockWithDevice } = useDeviceUnlock(method);
+  const { clearFailure, hasFailed, unlockWithDevice } = useDeviceUnlock(method);
   const [hasChosenPassword, setHasChosenPassword] = useState(false);
   const usesPassword = hasChosenPassword || !method;
 
+  function choosePassword() {
+    clearFailure();
+    setHasChosenPassword(true);
+  }
+
   return (
     <BrandedScreen>
-      <Row gap="md">
+      <Row gap="md" style={styles.heading}>
         <IconCircle icon="lock-outline" />
         <Stack fill>
           <Text aria-live="polite" headingLevel={2} variant="heading">
@@ -68,7 +75,7 @@ export function UnlockPanel({ onOpenHelp }) {
           <Text variant="detail">{t('settings.lock.message')}</Text>
         </Stack>
       </Row>
-      {usesPassword ? <PasswordUnlockForm /> : null}
+      {usesPassword ? <PasswordUnlockForm autoFocus={hasChosenPassword} /> : null}
       {hasFailed ? <Notice isAlert message={t('settings.lock.failed')} tone="error" /> : null}
       {method ? (
         <Button
@@ -78,7 +85,7 @@ export function UnlockPanel({ onOpenHelp }) {
         />
       ) : null}
       {usesPassword ? null : (
-        <Button label={t('settings.lock.usePassword')} variant="secondary" onPress={() => setHasChosenPassword(true)} />
+        <Button label={t('settings.lock.usePassword')} variant="secondary" onPress={choosePassword} />
       )}
       <Row wrap justify="space-between">
         <Button icon="help-circle-outline" label={t('common.help')} variant="link" onPress={onOpenHelp} />
@@ -87,3 +94,5 @@ export function UnlockPanel({ onOpenHelp }) {
     </BrandedScreen>
   );
 }
+
+const styles = StyleSheet.create({ heading: { marginBottom: spacing.md } });

@@ -12,6 +12,7 @@ function BiometricSwitch() {
   return (
     <SwitchRow
       disabled={!isAvailable}
+      icon="fingerprint"
       subtitle={isAvailable ? undefined : t('settings.biometrics.notEnrolled')}
       title={t('settings.biometrics.unlockWith', { name })}
       value={isEnabled}

@@ -70,7 +70,7 @@ export const settings = {
     title: 'Set a new password',
     sentTitle: 'Check your email',
     sentMessage:
-      'If {{email}} has a Nearwell account, we have sent it a code. It works for 60 minutes. Check your junk folder too.',
+      'If you have a Nearwell account, we have sent a code to {{email}}. It works for 60 minutes. Check your junk folder too.',
     code: 'Code from the email',
     codeRequired: 'Enter the code from the email',
     submit: 'Set password',
@@ -112,7 +112,7 @@ export const settings = {
   },
   crash: {
     title: 'Something went wrong',
-    message: 'Everything you saved is safe. If you need care now, contact your healthcare provider directly.',
+    message: 'Everything you saved is safe. If this keeps happening, sign out and sign in again.',
     restart: 'Reopen Nearwell',
   },
 };
