@@ -4242,7 +4242,7 @@ components:
         - createdBy
         - createdByName
         - createdAt
-        - entryCount
+        - olderEntriesDate
         - entries
       additionalProperties: false
       properties:
@@ -4266,8 +4266,11 @@ components:
           type: string
         createdAt:
           $ref: "#/components/schemas/Instant"
-        entryCount:
-          type: integer
+        olderEntriesDate:
+          type: string
+          format: date
+          nullable: true
+          description: The latest date that `entries` leaves out.
         entries:
           type: array
           description: The latest 90, latest first.

@@ -65,12 +65,14 @@ export function createLibraryRoutes({ clock, database, events }) {
       response.json(await requireReadableResource(database, actor, params.resourceId));
     },
 
-    async getResourcePdf({ actor, params }, response) {
+    async getResourcePdf({ actor, params, query }, response) {
       const resource = await requireReadableResource(database, actor, params.resourceId);
-      const file = resource.file && (await findFile(database, resource.file.id));
+      const fileId = resource.file?.id;
+      const isCurrent = fileId && (query.fileId?.toLowerCase() ?? fileId) === fileId;
+      const file = isCurrent && (await findFile(database, fileId));
 
       if (!file) {
-        throw errors.notFound(`resourceId ${resource.id} has no PDF`);
+        throw errors.notFound(`resourceId ${resource.id} has no PDF, or its PDF is not fileId ${query.fileId}`);
       }
       sendPdf(response, { content: file.content, fileName: resource.title });
     },

@@ -6,7 +6,8 @@ const RECENT_ENTRY_COUNT = 90;
 const ENTRY_COLUMNS = sql`date, value, target, entered_offline AS "enteredOffline"`;
 const GOAL_COLUMNS = sql`id, patient_id, label, target, unit, decimal_places, active, created_by, created_at,
   (SELECT display_name FROM users WHERE users.id = created_by) AS created_by_name,
-  (SELECT count(*) FROM goal_entries WHERE goal_id = goals.id) AS entry_count,
+  (SELECT date FROM goal_entries WHERE goal_id = goals.id
+    ORDER BY date DESC OFFSET ${RECENT_ENTRY_COUNT} LIMIT 1) AS older_entries_date,
   (SELECT coalesce(json_agg(entry ORDER BY date DESC), '[]') FROM (
     SELECT ${ENTRY_COLUMNS} FROM goal_entries WHERE goal_id = goals.id
     ORDER BY date DESC LIMIT ${RECENT_ENTRY_COUNT}) AS entry) AS entries`;

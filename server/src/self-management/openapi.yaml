@@ -177,7 +177,7 @@ schemas:
         createdBy,
         createdByName,
         createdAt,
-        entryCount,
+        olderEntriesDate,
         entries,
       ]
     additionalProperties: false
@@ -192,7 +192,8 @@ schemas:
       createdBy: { $ref: '#/components/schemas/Id' }
       createdByName: { type: string }
       createdAt: { $ref: '#/components/schemas/Instant' }
-      entryCount: { type: integer }
+      olderEntriesDate:
+        { type: string, format: date, nullable: true, description: The latest date that `entries` leaves out. }
       entries:
         type: array
         description: The latest 90, latest first.

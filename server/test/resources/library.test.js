@@ -125,6 +125,7 @@ test('deletes the PDF that an edit replaces', async () => {
   const resource = await group.clinician.strictApi.put(`/resources/${id}`, { fileId: newFile.id, title: 'Stairs' });
 
   expect(resource.file).toEqual(newFile);
+  expect((await group.clinician.api.get(`/resources/${id}/pdf?fileId=${file.id}`)).status).toBe(404);
   expect(await findFile(server.database, file.id)).toBeNull();
 });
 

@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+
+import { ListRow, Row, Text } from '..';
+import { formatRelativeDay } from '../../domain/dates';
+import { t } from '../../i18n';
+import { colors, radii, sizes, spacing } from '../../theme';
+import { PendingChip } from './status-chips';
+
+function SeverityTile({ severity }) {
+  return (
+    <View accessible aria-label={t('selfManagement.diary.severityOutOf', { severity })} role="img" style={styles.tile}>
+      <Text color="primary" variant="heading">
+        {severity}
+      </Text>
+      <Text color="primary" variant="caption">
+        {t('selfManagement.diary.outOfTen')}
+      </Text>
+    </View>
+  );
+}
+
+/** `maxLineCount` shortens the notes. */
+export function DiaryEntryRow({ entry, maxLineCount, onPress, today }) {
+  const { date, editedAt, isPending, severity, symptoms, text } = entry;
+  const day = formatRelativeDay(date, today);
+
+  return (
+    <ListRow
+      leading={<SeverityTile severity={severity} />}
+      subtitle={editedAt ? `${day} · ${t('selfManagement.diary.edited')}` : day}
+      title={symptoms.join(', ') || t('selfManagement.diary.noSymptoms')}
+      onPress={onPress}
+    >
+      {text ? (
+        <Text color="text" numberOfLines={maxLineCount} style={styles.line} variant="detail">
+          {text}
+        </Text>
+      ) : null}
+      {isPending ? (
+        <Row style={styles.line}>
+          <PendingChip />
+        </Row>
+      ) : null}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { marginTop: spacing.xs },
+  tile: {
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    backgroundColor: colors.primaryContainer,
+    borderRadius: radii.field,
+    minWidth: sizes.touchTarget,
+    padding: spacing.xs,
+  },
+});
