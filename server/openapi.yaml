@@ -2395,8 +2395,13 @@ paths:
           $ref: "#/components/schemas/Id"
     get:
       operationId: getResourcePdf
-      summary: The file of a PDF resource.
+      summary: The file of a PDF resource. With `fileId`, a file that has since been replaced answers 404.
       x-access: user
+      parameters:
+        - name: fileId
+          in: query
+          schema:
+            $ref: "#/components/schemas/Id"
       responses:
         "200":
           description: The PDF.
