@@ -9,6 +9,7 @@ import { createStore } from './store/create-store';
 import { selectUser } from './store/session-slice';
 import { createLetterCache } from './sync/letter-cache';
 import { createOfflineQueue } from './sync/offline-queue';
+import { createResourceCache } from './sync/resource-cache';
 
 /** Calls `listener` with each new value of `selector`. */
 function observeStore(store, selector, listener) {
@@ -34,6 +35,7 @@ export function createRuntime(services) {
   const session = createSession({ cache, persistence, sendHttpRequest, store });
   const queue = createOfflineQueue({ cache, sendRequest: session.sendRequest, storage, store });
   const letterCache = createLetterCache({ files: services.files, session, storage, store });
+  const resourceCache = createResourceCache({ session, storage, store });
   const realtime = createRealtimeClient({
     apiBaseUrl,
     getAccessToken: session.getAccessToken,
@@ -77,6 +79,7 @@ export function createRuntime(services) {
       // Only the socket restarts here: refetching could itself toggle `isOffline` without end.
       observeStore(store, selectIsOffline, (isOffline) => !isOffline && realtime.connectNow()),
       letterCache.start(),
+      resourceCache.start(),
       network.subscribe(handleConnectivityHint),
       appState.subscribe((state) => (state === 'active' ? synchronize() : cache.flush())),
       realtime.subscribe((frame) => frame.type === 'authenticated' && synchronize()),
@@ -94,5 +97,5 @@ export function createRuntime(services) {
   /** The server's time in milliseconds. */
   const getNow = () => Date.now() + selectClockOffset(store.getState());
 
-  return { getNow, letterCache, queue, realtime, services, session, start, store };
+  return { getNow, letterCache, queue, realtime, resourceCache, services, session, start, store };
 }

@@ -1,4 +1,4 @@
-import { Switch } from 'react-native';
+import { Platform, StyleSheet, Switch } from 'react-native';
 
 import { colors } from '../theme';
 import { ListRow } from './list-row';
@@ -11,7 +11,7 @@ export function SwitchRow({ disabled, onValueChange, value, ...rowProps }) {
           activeThumbColor={colors.surface}
           aria-label={rowProps.title}
           disabled={disabled}
-          style={{ minHeight: 28 }}
+          style={styles.switch}
           thumbColor={colors.surface}
           trackColor={{ false: colors.outline, true: colors.primary }}
           value={value}
@@ -22,3 +22,6 @@ export function SwitchRow({ disabled, onValueChange, value, ...rowProps }) {
     />
   );
 }
+
+// The web port's default is smaller than either phone's.
+const styles = StyleSheet.create({ switch: Platform.select({ default: {}, web: { height: 28 } }) });
