@@ -26,6 +26,8 @@ test('with history', async ({ openPhone, sample }) => {
 
   await getButton(phone, 'Add Weight').waitFor();
   await captureScreen(phone, 'monitoring/home');
+  await getButton(phone, /^Recovery plan/).click();
+  await phone.getByRole('tab', { name: 'Recovery', selected: true }).waitFor();
   await openTab(phone, 'Monitoring');
   await captureScreen(phone, 'monitoring/measures');
   await openMeasure(phone, 'Blood pressure');

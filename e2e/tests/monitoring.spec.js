@@ -177,6 +177,7 @@ test('Home shows a flag that the server raised with newer thresholds', async ({ 
   await getButton(phone, 'Done').click();
   await setOffline(phone, false);
 
+  await expect(getButton(phone, 'Call your care team')).toBeVisible();
   await getButton(phone, 'View reading').click();
   await expectText(phone, 'High');
   await getButton(phone, 'Back').click();

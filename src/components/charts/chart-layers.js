@@ -34,6 +34,7 @@ export function Axes({ layout: { plot, scaleY, valueTicks }, textScale, timeLabe
           </Label>
         </G>
       ))}
+      <Line stroke={colors.divider} x1={plot.left} x2={plot.right} y1={plot.bottom} y2={plot.bottom} />
       {timeLabels.map((label, index) => (
         <Label
           key={index}

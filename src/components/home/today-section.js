@@ -29,7 +29,7 @@ function TaskRow({ task: { actionLabel, icon, route, subtitle, title } }) {
 }
 
 function UnloadedTasksRow({ sources }) {
-  const failedQueries = sources.map(({ query }) => query).filter((query) => query?.isError);
+  const failedQueries = sources.map(({ query }) => query).filter((query) => query.isError);
 
   if (failedQueries.length === 0) {
     const spinner = <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />;
@@ -83,7 +83,7 @@ export function TodaySection() {
   return (
     <>
       <SectionHeading title={t('common.today')} trailing={isComplete && tasks.length > 0 ? taskCount : null} />
-      {isComplete ? <RefreshErrorNotice query={sources.find(({ query }) => query?.isError)?.query} /> : null}
+      {isComplete ? <RefreshErrorNotice query={sources.find(({ query }) => query.isError)?.query} /> : null}
       <CardList>
         {tasks.map((task) => (
           <TaskRow key={task.id} task={task} />

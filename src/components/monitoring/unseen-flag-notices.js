@@ -6,6 +6,7 @@ import { t } from '../../i18n';
 import { ROUTES } from '../../navigation/routes';
 import { selectMeasures, selectUnseenFlagIds } from '../../store/monitoring-slice';
 import { Button } from '../button';
+import { CareTeamContact } from '../care-team-contact';
 import { Notice } from '../notice';
 
 /** The out-of-range notice of each reading that the server flagged after the patient had left its screen. */
@@ -13,8 +14,7 @@ export function UnseenFlagNotices() {
   const navigation = useNavigation();
   const measures = useSelector(selectMeasures);
   const unseenFlagIds = useSelector(selectUnseenFlagIds);
-
-  return measures.flatMap(({ assignment, validReadings }) =>
+  const notices = measures.flatMap(({ assignment, validReadings }) =>
     validReadings
       .filter(({ id }) => unseenFlagIds.includes(id))
       .map((reading) => (
@@ -35,4 +35,11 @@ export function UnseenFlagNotices() {
         </Notice>
       )),
   );
+
+  return notices.length > 0 ? (
+    <>
+      {notices}
+      <CareTeamContact />
+    </>
+  ) : null;
 }
