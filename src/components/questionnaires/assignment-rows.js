@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { Button, Chip, ListRow, Row } from '..';
-import { countDaysBetween } from '../../domain/dates';
+import { countDaysBetween, formatRelativeDay } from '../../domain/dates';
 import { formatInlineDay } from '../../domain/inline-day';
 import { useLayout } from '../../hooks/use-layout';
 import { t } from '../../i18n';
 import { ROUTES } from '../../navigation/routes';
 import { spacing } from '../../theme';
-import { describeDueDate, describeProgress, describeSubmission } from './descriptions';
+import { describeDueDate, describeProgress } from './descriptions';
 
 const READ_STATUSES = {
   read: { icon: 'check-all', tone: 'success' },
@@ -51,26 +51,31 @@ export function OpenAssignmentRow({ action, assignment, now }) {
 /** A submitted assignment, which opens its answers, or an expired one. */
 export function ClosedAssignmentRow({ assignment, now }) {
   const navigation = useNavigation();
-  const { id, patientId, score, status, title } = assignment;
+  const { isClinician } = useLayout();
+  const { id, patientId, score, status, submittedAt, title } = assignment;
   const isSubmitted = status === 'submitted';
   const openAnswers = () => navigation.navigate(ROUTES.questionnaireAnswers, { assignmentId: id, patientId });
+  const chips = (
+    <Row wrap gap="sm" style={isClinician ? null : styles.chips}>
+      {score === null ? null : <Chip label={t('questionnaires.scoreValue', { score })} />}
+      {isSubmitted ? (
+        <ReadStatusChip assignment={assignment} />
+      ) : (
+        <Chip icon="clock-remove-outline" label={t('questionnaires.statuses.expired')} />
+      )}
+    </Row>
+  );
 
   return (
     <ListRow
       icon={isSubmitted ? 'clipboard-check-outline' : 'clipboard-remove-outline'}
-      subtitle={isSubmitted ? describeSubmission(assignment, now) : describeDueDate(assignment, now)}
+      subtitle={isSubmitted ? formatRelativeDay(submittedAt, now) : describeDueDate(assignment, now)}
       title={title}
       tone="neutral"
+      trailing={isClinician ? chips : null}
       onPress={isSubmitted ? openAnswers : undefined}
     >
-      <Row wrap gap="sm" style={styles.chips}>
-        {score === null ? null : <Chip label={t('questionnaires.scoreValue', { score })} />}
-        {isSubmitted ? (
-          <ReadStatusChip assignment={assignment} />
-        ) : (
-          <Chip icon="clock-remove-outline" label={t('questionnaires.statuses.expired')} />
-        )}
-      </Row>
+      {isClinician ? null : chips}
     </ListRow>
   );
 }

@@ -61,7 +61,7 @@ export function QuestionPager({ assignment }) {
   });
 
   const footer = (
-    <Row gap="md">
+    <Row wrap gap="md">
       <Button
         disabled={page.index === 0 || isSubmitting}
         label={t('questionnaires.previous')}
@@ -110,5 +110,6 @@ export function QuestionPager({ assignment }) {
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1 },
+  // Side by side, until large text no longer fits in half the width.
+  button: { flexGrow: 1, minWidth: '47%' },
 });

@@ -115,5 +115,5 @@ export const questionnairesTab = { Action: AssignButton, Content: QuestionnaireR
 
 const styles = StyleSheet.create({
   chartColumn: { width: '44%' },
-  chartContent: { gap: spacing.md, paddingLeft: 0 },
+  chartContent: { gap: spacing.md, paddingHorizontal: 0, paddingRight: spacing.xl },
 });

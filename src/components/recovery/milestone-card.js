@@ -8,13 +8,15 @@ import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { describeDay } from './descriptions';
 
-/** "Day 16 · Today". A template has no `procedureDate`, and so only the day. */
-function MilestoneHeading({ milestone: { dayOffset, title }, now, procedureDate }) {
+/** "Day 16 · Today". A template has no `procedureDate`, and so only the day. A queued tick replaces the date. */
+function MilestoneHeading({ milestone: { dayOffset, isPending, title }, now, procedureDate }) {
   const date = procedureDate && formatRelativeDay(addDays(procedureDate, dayOffset), now);
 
   return (
     <Stack fill>
-      <Text variant="detail">{[describeDay(dayOffset), date].filter(Boolean).join(' · ')}</Text>
+      <Text variant="detail">
+        {[describeDay(dayOffset), isPending ? t('common.waitingToSend') : date].filter(Boolean).join(' · ')}
+      </Text>
       <Text variant="strong">{title}</Text>
     </Stack>
   );
@@ -40,6 +42,7 @@ export function MilestoneCard({ isCurrent, onToggle, ...headingProps }) {
     <Card gap="sm" isSelected={isCurrent} style={styles.card}>
       <Touchable aria-expanded={isOpen} style={styles.heading} onPress={() => setIsOpenedByUser(!isOpen)}>
         <MilestoneHeading {...headingProps} />
+        {milestone.isPending ? <Icon name="clock-outline" size={20} /> : null}
         <Icon color="outline" name={isOpen ? 'chevron-up' : 'chevron-down'} />
       </Touchable>
       {isOpen && milestone.guidance ? <Text color="textSecondary">{milestone.guidance}</Text> : null}
@@ -58,11 +61,6 @@ export function MilestoneCard({ isCurrent, onToggle, ...headingProps }) {
           variant={isCurrent ? 'primary' : 'tonal'}
           onPress={toggleMilestone}
         />
-      ) : null}
-      {milestone.isPending ? (
-        <Row>
-          <Chip icon="clock-outline" label={t('common.waitingToSend')} />
-        </Row>
       ) : null}
     </Card>
   );

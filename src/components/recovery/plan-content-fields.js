@@ -1,7 +1,8 @@
-import { useFieldArray } from 'react-hook-form';
+import { useFieldArray, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { Button, Card, DateTimeField, IconButton, Notice, Row, SectionHeading, Stack, Text, TextField } from '..';
+import { formatFullDate } from '../../domain/dates';
 import { MAX_MILESTONE_COUNT, toMilestoneValues } from '../../forms/recovery-schema';
 import { useFeedback } from '../../hooks/use-feedback';
 import { t } from '../../i18n';
@@ -9,11 +10,14 @@ import { spacing, typography } from '../../theme';
 
 const EDITOR_WIDTH = 780;
 
+/** The hint repeats the date in words, because a browser may show it month first. */
 export function ProcedureDateField({ control }) {
+  const date = useWatch({ control, name: 'procedureDate' });
+
   return (
     <DateTimeField
       control={control}
-      hint={t('recovery.editor.dateHint')}
+      hint={date ? t('recovery.editor.dateHint', { date: formatFullDate(date) }) : null}
       label={t('recovery.editor.date')}
       mode="date"
       name="procedureDate"

@@ -85,7 +85,7 @@ export const questionnaires = {
     submit: 'Assign',
     questionnaireRequired: 'Choose a questionnaire',
     dueDate: 'Due date',
-    dueDateHint: 'It shows on the patient’s Home from a week before this date, and closes 7 days after it.',
+    dueDateHint: 'It shows on the patient’s Home from a week before {{date}}, and closes 7 days after.',
     dueDateInvalid: 'Choose today or a date in the next two years',
     assigned: 'Questionnaire assigned',
   },

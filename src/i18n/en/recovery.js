@@ -70,7 +70,7 @@ export const recovery = {
     nameHint: 'The patient reads it as “Day 16 after your knee replacement”.',
     nameRequired: 'Enter the name of the procedure',
     date: 'Procedure date',
-    dateHint: 'This is day 0 of the plan.',
+    dateHint: '{{date}} is day 0 of the plan.',
     dateRequired: 'Choose the date of the procedure',
     checkYear: 'Check the year',
     milestones: 'Milestones',

@@ -1,4 +1,5 @@
 import moment from 'moment';
+import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 
 import { DateTimeField, FormScreen } from '../../components';
@@ -6,7 +7,7 @@ import { LibraryChoiceField } from '../../components/library/library-choice-fiel
 import { LibraryGate } from '../../components/library/library-gate';
 import { describeQuestionnaire } from '../../components/questionnaires/descriptions';
 import { NewQuestionnaireButton } from '../../components/questionnaires/questionnaire-library-tab';
-import { countDaysBetween } from '../../domain/dates';
+import { countDaysBetween, formatDay } from '../../domain/dates';
 import { useAppForm } from '../../forms/use-app-form';
 import { useFeedback } from '../../hooks/use-feedback';
 import { useNow } from '../../hooks/use-now';
@@ -44,6 +45,7 @@ function AssignForm({ navigation, patientId, questionnaires }) {
     },
     schema: buildSchema(now),
   });
+  const dueAt = useWatch({ control: form.control, name: 'dueAt' });
   const options = questionnaires.map((questionnaire) => ({
     description: describeQuestionnaire(questionnaire),
     label: questionnaire.title,
@@ -66,7 +68,7 @@ function AssignForm({ navigation, patientId, questionnaires }) {
       />
       <DateTimeField
         control={form.control}
-        hint={t('questionnaires.assign.dueDateHint')}
+        hint={dueAt ? t('questionnaires.assign.dueDateHint', { date: formatDay(dueAt, now) }) : null}
         label={t('questionnaires.assign.dueDate')}
         minimumDate={new Date(now)}
         mode="date"

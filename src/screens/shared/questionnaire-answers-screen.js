@@ -66,13 +66,12 @@ export function QuestionnaireAnswersScreen({ navigation, route: { params } }) {
   const { isClinician } = useLayout();
   const query = useGetQuestionnaireAssignmentQuery(params.assignmentId);
   const cachedAssignment = useSelector((state) => selectQuestionnaireAssignment(state, params.assignmentId));
-  const assignment = query.currentData ?? cachedAssignment;
+  const assignment = query.error?.kind === 'refusal' ? undefined : (query.currentData ?? cachedAssignment);
   const isSubmitted = assignment?.status === 'submitted';
 
   return (
     <Screen
       actions={isClinician && isSubmitted && !assignment.readAt ? <MarkReadButton assignment={assignment} /> : null}
-      footer={isClinician ? null : <Button label={t('common.done')} onPress={navigation.goBack} />}
       // The record's own patient, so that an edited address cannot put another name above these answers.
       patientId={assignment?.patientId ?? params.patientId}
       title={assignment?.title ?? t('questionnaires.questionnaire')}
@@ -84,6 +83,8 @@ export function QuestionnaireAnswersScreen({ navigation, route: { params } }) {
           <EmptyState icon="clipboard-text-outline" title={t('questionnaires.record.noAnswersTitle')} />
         )}
       </QueryState>
+      {/* Not in the footer, where a second tap meant for Submit would close the screen before the score is seen. */}
+      {isSubmitted && !isClinician ? <Button label={t('common.done')} onPress={navigation.goBack} /> : null}
     </Screen>
   );
 }
