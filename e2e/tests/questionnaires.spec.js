@@ -62,13 +62,13 @@ test('acceptance check 7: scored questionnaire, a double tap submits once, shows
   await expect(phone.getByRole('button', { name: /out of 10|Submit/ })).toHaveCount(0);
   expect(submitUrls).toHaveLength(1);
 
-  await tablet.getByRole('button', { name: /Read answers/ }).click();
+  await tablet.getByRole('button', { name: /^Read.*Weekly check-in/ }).click();
   await expect(getVisibleText(tablet, '5 out of 10')).toBeVisible();
   await clickButton(tablet, 'Mark as read');
   await expect(getVisibleText(phone, 'Seen by your care team')).toBeVisible();
   await clickButton(tablet, 'Back');
   await expect(tablet.getByRole('heading', { name: 'Worklist' })).toBeVisible();
-  await expect(tablet.getByRole('button', { name: /Read answers/ })).toHaveCount(0);
+  await expect(tablet.getByRole('button', { name: /^Read.*Weekly check-in/ })).toHaveCount(0);
 
   await clickButton(phone, 'Done');
   await expect(getVisibleText(phone, 'Score 13')).toBeVisible();

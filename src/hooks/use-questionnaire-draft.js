@@ -15,7 +15,7 @@ export function useQuestionnaireDraft(assignment) {
   const [autosaver] = useState(() =>
     createAutosaver({
       onStatusChange: setSaveStatus,
-      save: (answers) => queue.enqueue(buildDraftItem(assignment.id, answers)),
+      save: (answers) => queue.enqueue(buildDraftItem(assignment, answers)),
     }),
   );
   const answers = editedAnswers ?? assignment.answers;

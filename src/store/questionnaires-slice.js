@@ -1,7 +1,8 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 
+import { t } from '../i18n';
 import { questionnaireApi } from './api/questionnaire-api';
-import { createPendingItemsSelector, matchItemSent, selectIsQueueLoaded } from './queue-slice';
+import { createPendingItemsSelector, matchItemSent, selectFailedItems, selectIsQueueLoaded } from './queue-slice';
 
 const DRAFT_KIND = 'questionnaireDraft';
 
@@ -34,7 +35,7 @@ const questionnairesSlice = createSlice({
 export const questionnairesReducer = questionnairesSlice.reducer;
 
 /** The queue item that saves a draft. One that the server refuses is obsolete, so it is dropped. */
-export function buildDraftItem(assignmentId, answers) {
+export function buildDraftItem({ id: assignmentId, title }, answers) {
   return {
     isDisposable: true,
     kind: DRAFT_KIND,
@@ -45,6 +46,7 @@ export function buildDraftItem(assignmentId, answers) {
       method: 'PUT',
       path: `/questionnaire-assignments/${assignmentId}/draft`,
     },
+    summary: { detail: t('questionnaires.draftSummary'), title },
   };
 }
 
@@ -55,10 +57,11 @@ export const selectAreOpenQuestionnairesLoaded = (state) =>
   selectCache(state).isOpenLoaded && selectIsQueueLoaded(state);
 export const selectAreClosedQuestionnairesLoaded = (state) => selectCache(state).isClosedLoaded;
 
-/** Each cached assignment once, open ones first, with its queued draft. */
+/** Each cached assignment once, open ones first, with its unsent draft, whether that is queued or in "Not sent". */
 export const selectQuestionnaireAssignments = createSelector(
-  [selectCache, createPendingItemsSelector(DRAFT_KIND)],
-  ({ closed, open }, draftItems) => {
+  [selectCache, createPendingItemsSelector(DRAFT_KIND), selectFailedItems],
+  ({ closed, open }, pendingItems, failedItems) => {
+    const draftItems = [...failedItems.filter(({ kind }) => kind === DRAFT_KIND), ...pendingItems];
     const closedIds = new Set(closed.map(({ id }) => id));
     const drafts = new Map(draftItems.map(({ meta, request }) => [meta.assignmentId, request.body.answers]));
     const applyDraft = (assignment) =>

@@ -1,5 +1,6 @@
 import { combineReducers } from '@reduxjs/toolkit';
 
+import { buildFulfilledAction } from '../../dev/testing/api-actions';
 import {
   buildDraftItem,
   questionnairesReducer,
@@ -11,26 +12,24 @@ import { queueChanged, queueItemSent, queueReducer } from './queue-slice';
 const PENDING = { answers: {}, id: 'first', status: 'pending' };
 const DRAFT = { ...PENDING, answers: { pain: 3 }, status: 'draft' };
 const SUBMITTED = { ...PENDING, answers: { pain: 4 }, status: 'submitted' };
-const DRAFT_ITEM = buildDraftItem(DRAFT.id, DRAFT.answers);
+const DRAFT_ITEM = buildDraftItem(DRAFT, DRAFT.answers);
 
 const reducer = combineReducers({
   cache: combineReducers({ questionnaires: questionnairesReducer }),
   queue: queueReducer,
 });
 
-function buildResponse(operation, endpointName, payload) {
-  const meta = { arg: { endpointName }, requestId: 'request', requestStatus: 'fulfilled' };
-
-  return { meta, payload, type: `api/${operation}/fulfilled` };
-}
-
-const receiveOpen = (assignments) => buildResponse('executeQuery', 'listOpenQuestionnaires', assignments);
-const receiveSubmission = () => buildResponse('executeMutation', 'submitQuestionnaire', SUBMITTED);
+const receiveOpen = (assignments) => buildFulfilledAction('executeQuery', 'listOpenQuestionnaires', assignments);
+const receiveSubmission = () => buildFulfilledAction('executeMutation', 'submitQuestionnaire', SUBMITTED);
 const listAssignments = (...actions) =>
   selectQuestionnaireAssignments([receiveOpen([PENDING]), ...actions].reduce(reducer, undefined));
 
 test('a queued draft survives a refetch that does not have it yet', () => {
   expect(listAssignments(queueChanged([DRAFT_ITEM]), receiveOpen([PENDING]))).toEqual([DRAFT]);
+});
+
+test('a draft that could not be sent still fills the form', () => {
+  expect(listAssignments(queueChanged([{ ...DRAFT_ITEM, failure: { canRetry: true } }]))).toEqual([DRAFT]);
 });
 
 test('a sent draft stays after it leaves the queue', () => {

@@ -34,6 +34,7 @@ export const questionnaires = {
   previous: 'Previous',
   submit: 'Submit',
   saveStatuses: { saving: 'Saving', saved: 'Draft saved', failed: 'Draft not saved' },
+  draftSummary: 'Your draft answers',
   chooseAll: 'Choose all that apply.',
   clearAnswer: 'Clear my answer',
   answerRequired: 'Answer this question before you submit',
