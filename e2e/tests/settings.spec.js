@@ -1,4 +1,4 @@
-import { NEW_PASSWORD, postSignIn } from '../../server/test/support/accounts.js';
+import { listResetCodes, NEW_PASSWORD, postSignIn } from '../../server/test/support/accounts.js';
 import { createBookedPatient } from '../../server/test/support/appointments.js';
 import { createMonitoredPatient, listReadings } from '../../server/test/support/monitoring.js';
 import { callFake, expect, getVisibleText, signIn, test } from '../support/fixtures.js';
@@ -96,10 +96,8 @@ test('a throttled patient resets their password with the emailed code and signs 
   await getField(phone, 'Email').fill(` ${patient.email.toUpperCase()} `);
   await getButton(phone, 'Email me a code').click();
   await getField(phone, 'New password').fill(NEW_PASSWORD);
-
-  const [, code] = server.mailer.listMessagesTo(patient.email)[0].text.match(/Reset code: (\S+)/);
-
-  await getField(phone, 'Code from the email').fill(code.toLowerCase());
+  await expect.poll(() => listResetCodes(server, patient)).toHaveLength(1);
+  await getField(phone, 'Code from the email').fill(listResetCodes(server, patient)[0].toLowerCase());
   await getButton(phone, 'Set password').click();
   await expect(getVisibleText(phone, 'Password changed')).toBeVisible();
   await signIn(phone, { ...patient, password: NEW_PASSWORD });

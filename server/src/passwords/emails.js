@@ -1,4 +1,4 @@
-// Neither email is awaited: the SMTP server's delay or failure would reveal that an address is registered.
+// A slow or failing SMTP server must not delay or fail the request.
 function sendInBackground({ logger, mailer }, user, message) {
   mailer
     .sendMail({ ...message, to: user.email })

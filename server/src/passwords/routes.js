@@ -13,7 +13,7 @@ const RESET_LIFETIME_MS = HOUR_MS;
 const RESET_REQUEST_LIMITS = { account: 10, accountAtAddress: 5, address: 100 };
 
 export function createPasswordRoutes(context) {
-  const { clock, database, events } = context;
+  const { clock, database, events, logger } = context;
   const passwordThrottle = createThrottle(database, 'password-check');
   const resetRequestThrottle = createThrottle(database, 'reset-request', RESET_REQUEST_LIMITS);
   const resetThrottle = createThrottle(database, 'reset');
@@ -39,6 +39,15 @@ export function createPasswordRoutes(context) {
       }
       return reset;
     });
+  }
+
+  async function issueReset({ code, codeHash, email }) {
+    const expiresAt = addMilliseconds(clock.now(), RESET_LIFETIME_MS);
+    const user = await saveReset(database, { codeHash, email, expiresAt });
+
+    if (user) {
+      sendResetCode(context, user, code);
+    }
   }
 
   /** Ends the user's other logins. Resolves to false when `credentials` are no longer current. */
@@ -67,13 +76,11 @@ export function createPasswordRoutes(context) {
       await resetRequestThrottle.countAttempt({ account: email, address: ip });
 
       const code = generateCode(RESET_CODE_LENGTH);
-      const expiresAt = addMilliseconds(clock.now(), RESET_LIFETIME_MS);
-      const user = await saveReset(database, { codeHash: await hashPassword(code), email, expiresAt });
+      const codeHash = await hashPassword(code);
 
+      // Only a registered email causes a write, so the response comes first: the commit's duration would reveal it.
       response.status(204).end();
-      if (user) {
-        sendResetCode(context, user, code);
-      }
+      await issueReset({ code, codeHash, email }).catch((error) => logger.error({ error }, 'password reset failed'));
     },
 
     async resetPassword({ body, ip }, response) {

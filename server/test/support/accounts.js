@@ -1,3 +1,5 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+
 import { createApiClients } from '../../dev/api-client.js';
 
 export const NEW_PASSWORD = 'meadow-lane-42';
@@ -24,12 +26,19 @@ export function buildActivation({ code, temporaryPassword }, fields) {
   return { code, newPassword: NEW_PASSWORD, temporaryPassword, termsAccepted: true, ...fields };
 }
 
-export async function requestResetCode(server, { email }) {
-  await server.strictApi.post('/auth/forgot-password', { email });
-  return server.mailer
-    .listMessagesTo(email)
-    .at(-1)
-    .text.match(/Reset code: (\S+)/)[1];
+export function listResetCodes(server, { email }) {
+  return server.mailer.listMessagesTo(email).flatMap(({ text }) => text.match(/(?<=Reset code: )\S+/) ?? []);
+}
+
+/** The email follows the response, so this waits for it. */
+export async function requestResetCode(server, user) {
+  const codeCount = listResetCodes(server, user).length;
+
+  await server.strictApi.post('/auth/forgot-password', { email: user.email });
+  while (listResetCodes(server, user).length === codeCount) {
+    await yieldToEventLoop();
+  }
+  return listResetCodes(server, user).at(-1);
 }
 
 export function postReset(server, { email }, code, headers) {
