@@ -1,9 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { useCallback } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Card, Notice, Screen, Stack, Text } from '..';
 import { buildFileName, PDF_MIME_TYPE } from '../../domain/files';
 import { useLayout } from '../../hooks/use-layout';
-import { useResourcePdfLoader } from '../../hooks/use-resource-pdf-loader';
+import { useRuntime } from '../../hooks/use-runtime';
+import { getResourcePdfPath } from '../../sync/resource-cache';
 import { t } from '../../i18n';
 import { sizes, spacing } from '../../theme';
 import { FileActions } from '../documents/file-actions';
@@ -14,8 +16,10 @@ import { ResourceVideo } from './resource-video';
 
 function PdfScreen({ resource, ...screenProps }) {
   const { body, title } = resource;
-  const { gutter, isClinician } = useLayout();
-  const loadBytes = useResourcePdfLoader(resource);
+  const { gutter } = useLayout();
+  const { resourceCache } = useRuntime();
+  const path = getResourcePdfPath(resource);
+  const loadBytes = useCallback(() => resourceCache.loadBytes(path), [path, resourceCache]);
   const loadFile = async () => ({
     bytes: await loadBytes(),
     mimeType: PDF_MIME_TYPE,
@@ -25,12 +29,9 @@ function PdfScreen({ resource, ...screenProps }) {
   return (
     <Screen footer={<FileActions loadFile={loadFile} />} isScrollable={false} {...screenProps} title={title}>
       {body ? (
-        <Text
-          style={[styles.description, { paddingHorizontal: gutter }, !isClinician && styles.patientDescription]}
-          variant="detail"
-        >
-          {body}
-        </Text>
+        <ScrollView contentContainerStyle={{ paddingHorizontal: gutter }} style={styles.description} tabIndex={0}>
+          <Text style={styles.descriptionText} variant="detail">{body}</Text>
+        </ScrollView>
       ) : null}
       <PdfDocument loadBytes={loadBytes} title={title} />
     </Screen>
@@ -76,7 +77,7 @@ export function ResourceView({ actions, resource }) {
 
 const styles = StyleSheet.create({
   card: { maxWidth: sizes.formWidth, padding: spacing.xl },
-  description: { flexShrink: 0, maxHeight: '30%', paddingBottom: spacing.md },
+  description: { flexGrow: 0, maxHeight: '30%' },
+  descriptionText: { paddingVertical: spacing.md },
   page: { gap: spacing.lg },
-  patientDescription: { paddingTop: spacing.md },
 });

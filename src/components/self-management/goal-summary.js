@@ -82,7 +82,7 @@ export function GoalSummary({ goal, patientId, today }) {
   const canEdit = user.role === 'clinician' || goal.createdBy === user.id;
 
   return (
-    <Card gap="md">
+    <Card gap="md" style={styles.card}>
       <Row wrap align="flex-start" gap="sm" justify="space-between">
         <Stack style={styles.target}>
           <Text variant="strong">
@@ -112,4 +112,4 @@ export function GoalSummary({ goal, patientId, today }) {
   );
 }
 
-const styles = StyleSheet.create({ target: { maxWidth: '100%' } });
+const styles = StyleSheet.create({ card: { flexGrow: 1 }, target: { maxWidth: '100%' } });

@@ -71,7 +71,7 @@ function SelfManagementRecord({ patient }) {
 
   return (
     <ScrollBody>
-      <Container align="stretch" gap="lg">
+      <Container align="stretch" gap="xl">
         <Stack fill={isWide}>
           <GoalsSection patient={patient} />
         </Stack>

@@ -15,7 +15,7 @@ export const resources = {
   video: {
     play: 'Play video',
     failedTitle: 'This video could not be played',
-    failedMessage: 'Videos need an internet connection. Check yours and try again.',
+    failedMessage: 'Check your internet connection and try again. If it still does not play, tell your care team.',
   },
   library: {
     add: 'Add resource',
