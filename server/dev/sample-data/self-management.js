@@ -50,7 +50,12 @@ async function seedResources(sample) {
   const file = await uploadSamplePdf(amara, STAIRS_LEAFLET.title, STAIRS_LEAFLET.paragraphs);
   const openedIds = [
     await createResource(SWELLING_ARTICLE),
-    await createResource({ body: 'Practise with someone beside you first.', fileId: file.id, kind: 'pdf', title: STAIRS_LEAFLET.title }),
+    await createResource({
+      body: 'Practise with someone beside you first.',
+      fileId: file.id,
+      kind: 'pdf',
+      title: STAIRS_LEAFLET.title,
+    }),
   ];
   const newIds = [await createResource(EXERCISE_VIDEO), await createResource(SLEEP_ARTICLE)];
 

@@ -5,8 +5,8 @@ import { Card, Notice, Screen, Stack, Text } from '..';
 import { buildFileName, PDF_MIME_TYPE } from '../../domain/files';
 import { useLayout } from '../../hooks/use-layout';
 import { useRuntime } from '../../hooks/use-runtime';
-import { getResourcePdfPath } from '../../sync/resource-cache';
 import { t } from '../../i18n';
+import { getResourcePdfPath } from '../../sync/resource-cache';
 import { sizes, spacing } from '../../theme';
 import { FileActions } from '../documents/file-actions';
 import { PdfDocument } from '../documents/pdf-document';
@@ -30,7 +30,9 @@ function PdfScreen({ resource, ...screenProps }) {
     <Screen footer={<FileActions loadFile={loadFile} />} isScrollable={false} {...screenProps} title={title}>
       {body ? (
         <ScrollView contentContainerStyle={{ paddingHorizontal: gutter }} style={styles.description} tabIndex={0}>
-          <Text style={styles.descriptionText} variant="detail">{body}</Text>
+          <Text style={styles.descriptionText} variant="detail">
+            {body}
+          </Text>
         </ScrollView>
       ) : null}
       <PdfDocument loadBytes={loadBytes} title={title} />

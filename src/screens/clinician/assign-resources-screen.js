@@ -59,7 +59,9 @@ export function AssignResourcesScreen({ navigation, route: { params } }) {
             control={form.control}
             label={t('resources.assign.choose')}
             name="resourceIds"
-            options={resources.map((resource) => buildOption(resource, assignedResources)).sort((left, right) => left.disabled - right.disabled)}
+            options={resources
+              .map((resource) => buildOption(resource, assignedResources))
+              .sort((left, right) => left.disabled - right.disabled)}
           />
         ) : (
           emptyState
