@@ -132,7 +132,7 @@ export const questionnaires = {
     weight: 'Weight',
     options: 'Options',
     option: 'Option {{number}}',
-    optionRequired: 'Enter this option, or remove it',
+    optionRequired: 'Enter this option',
     value: 'Value',
     optionValue: 'Value of option {{number}}',
     valueRequired: 'Enter a value',
