@@ -7,17 +7,15 @@ const TICK_CHARACTER_WIDTH = 8;
 const LABEL_CHARACTER_WIDTH = 6.5;
 const LABEL_HEIGHT = 17;
 const LABEL_ANCHOR_RATIOS = { start: 0, end: 1, middle: 0.5 };
-// Relative to covering one point.
-const OVERLAP_COST = 1_000;
-
-const isInside = (value, start, end) => value > start && value < end;
+const LABEL_CLEARANCE = 4;
 
 /** The boxes that a threshold's label may occupy, in order of preference. */
 function listLabelBoxes({ label, y }, plot, textScale) {
   const width = label.length * LABEL_CHARACTER_WIDTH * textScale;
   const height = LABEL_HEIGHT * textScale;
+  const tops = y + height <= plot.bottom ? [y - height, y] : [y - height];
 
-  return [y - height, y].flatMap((top) =>
+  return tops.flatMap((top) =>
     Object.entries(LABEL_ANCHOR_RATIOS).map(([anchor, ratio]) => {
       const x = plot.left + ratio * (plot.right - plot.left);
       const left = x - ratio * width;
@@ -27,26 +25,41 @@ function listLabelBoxes({ label, y }, plot, textScale) {
   );
 }
 
-/** Gives each threshold the `labelBox` that covers the fewest points, lines and other labels. */
-function placeLabels(thresholds, coordinates, plot, textScale) {
-  const placedBoxes = [];
+/** Whether the segment from `start` to `end`, which runs left to right, comes within the clearance of `box`. */
+function touchesBox(start, end, { bottom, left, right, top }) {
+  const [startX, endX] = [Math.max(start.x, left - LABEL_CLEARANCE), Math.min(end.x, right + LABEL_CLEARANCE)];
 
-  function computeCost({ bottom, left, right, top }) {
-    const overlaps = [
-      ...thresholds.filter(({ y }) => isInside(y, top + 2, bottom - 2)),
-      ...placedBoxes.filter((box) => box.left < right && box.right > left && box.top < bottom && box.bottom > top),
-    ];
-    const coveredPoints = coordinates.filter(({ x, y }) => isInside(x, left, right) && isInside(y, top, bottom));
-
-    return overlaps.length * OVERLAP_COST + coveredPoints.length;
+  if (startX > endX) {
+    return false;
   }
 
-  return thresholds.map((threshold) => {
-    const boxes = listLabelBoxes(threshold, plot, textScale);
-    const costs = boxes.map(computeCost);
-    const labelBox = boxes[costs.indexOf(Math.min(...costs))];
+  const ys = start.x === end.x ? [start.y, end.y] : [startX, endX].map(createScale([start.x, end.x], [start.y, end.y]));
 
-    placedBoxes.push(labelBox);
+  return Math.max(...ys) > top - LABEL_CLEARANCE && Math.min(...ys) < bottom + LABEL_CLEARANCE;
+}
+
+/** Gives each threshold a `labelBox` clear of the series, the other thresholds and their labels, if there is one. */
+function placeLabels(thresholds, series, plot, textScale) {
+  const placedBoxes = [];
+  const seriesSegments = series.flatMap((coordinates) =>
+    coordinates.map((end, index) => [index === 0 || end.startsSegment ? end : coordinates[index - 1], end]),
+  );
+
+  return thresholds.map((threshold) => {
+    const thresholdSegments = thresholds
+      .filter((other) => other !== threshold)
+      .map(({ y }) => [plot.left, plot.right].map((x) => ({ x, y })));
+    const segments = [...seriesSegments, ...thresholdSegments];
+    const isFree = (box) =>
+      !segments.some(([start, end]) => touchesBox(start, end, box)) &&
+      !placedBoxes.some(
+        ({ bottom, left, right, top }) => left < box.right && right > box.left && top < box.bottom && bottom > box.top,
+      );
+    const labelBox = listLabelBoxes(threshold, plot, textScale).find(isFree);
+
+    if (labelBox) {
+      placedBoxes.push(labelBox);
+    }
     return { ...threshold, labelBox };
   });
 }
@@ -89,7 +102,7 @@ export function computeChartLayout({
     plot,
     scaleY,
     series,
-    thresholds: placeLabels(thresholdLines, series.flat(), plot, textScale),
+    thresholds: placeLabels(thresholdLines, series, plot, textScale),
     valueTicks: values.length > 0 ? valueTicks : [],
   };
 }

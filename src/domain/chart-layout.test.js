@@ -80,13 +80,20 @@ test('keeps every point inside the plot with at most 7 ticks', () => {
 });
 
 test('moves a threshold’s label away from the points', () => {
-  const dayValuePairs = Array.from({ length: 90 }, (_, day) => [day, 104]);
+  const dayValuePairs = Array.from({ length: 90 }, (_, day) => [day, 106]);
   const { thresholds } = layOutChart(dayValuePairs, {
     axisValues: [60, 160],
     thresholds: [{ label: 'Alert', value: 100 }],
   });
 
   expect(thresholds[0].labelBox.top).toBe(thresholds[0].y);
+});
+
+test('gives no label box to a threshold with a series on both sides', () => {
+  const dayValuePairs = Array.from({ length: 10 }, (_, index) => [index * 10, index % 2 ? 110 : 90]);
+  const options = { maxGapMs: Infinity, thresholds: [{ label: 'Alert above 100', value: 100 }] };
+
+  expect(layOutChart(dayValuePairs, options).thresholds[0].labelBox).toBeUndefined();
 });
 
 test('rounds ticks', () => {

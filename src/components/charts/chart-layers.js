@@ -4,6 +4,7 @@ import { buildDotsPath, buildLinePath, buildTrianglesPath } from '../../domain/c
 import { colors, typography } from '../../theme';
 
 export const SERIES_COLORS = ['primary', 'secondSeries'];
+export const DEFAULT_THRESHOLD_TONE = 'warning';
 
 const ROUND_STROKE_PROPS = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' };
 const MIN_FULL_DOT_SPACING = 7;
@@ -50,19 +51,21 @@ export function Axes({ layout: { plot, scaleY, valueTicks }, textScale, timeLabe
   );
 }
 
-export function Threshold({ plot, textScale, threshold: { label, labelBox, tone = 'warning', y } }) {
+export function Threshold({ plot, textScale, threshold: { label, labelBox, tone = DEFAULT_THRESHOLD_TONE, y } }) {
   return (
     <G>
       <Line stroke={colors[tone]} strokeDasharray={[4, 4]} x1={plot.left} x2={plot.right} y1={y} y2={y} />
-      <Label
-        fill={colors[tone]}
-        textAnchor={labelBox.anchor}
-        textScale={textScale}
-        x={labelBox.x}
-        y={labelBox.bottom - 4}
-      >
-        {label}
-      </Label>
+      {labelBox ? (
+        <Label
+          fill={colors[tone]}
+          textAnchor={labelBox.anchor}
+          textScale={textScale}
+          x={labelBox.x}
+          y={labelBox.bottom - 4}
+        >
+          {label}
+        </Label>
+      ) : null}
     </G>
   );
 }

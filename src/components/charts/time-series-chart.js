@@ -36,7 +36,7 @@ function buildTimeLabels({ from, now, to, width }) {
  * - `points`: `[{ time, values, flags? }]`, oldest first: milliseconds, and one number and boolean per series.
  * - `describePoint(point)`: the text shown when a point is tapped or reached with the arrow keys.
  * - `from`, `to`: the time axis in milliseconds; by default the first and last point.
- * - `thresholds`: `[{ value, label, tone? }]`, drawn as dashed lines.
+ * - `thresholds`: `[{ value, label, tone? }]`, drawn as dashed lines. A label with no room moves to the legend.
  * - `axisValues`: values that the axis must include, such as 0. `minStep`: the smallest distance between its ticks.
  * - `maxGapMs`: points further apart are not joined. `seriesLabels`: the legend, for two series.
  */
@@ -124,7 +124,11 @@ export function TimeSeriesChart({
           {describePoint(points[selectedIndex])}
         </Text>
       )}
-      <ChartLegend hasFlags={flaggedCoordinates.length > 0} seriesLabels={seriesLabels} />
+      <ChartLegend
+        hasFlags={flaggedCoordinates.length > 0}
+        seriesLabels={seriesLabels}
+        thresholds={width > 0 ? layout.thresholds.filter(({ labelBox }) => !labelBox) : []}
+      />
     </Stack>
   );
 }

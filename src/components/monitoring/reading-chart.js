@@ -22,7 +22,11 @@ function listThresholds(assignment) {
 
   return Object.entries(pickThresholds(assignment))
     .filter(([, value]) => value != null)
-    .map(([name, value]) => ({ label: t(`monitoring.chart.${getLabelKey(name)}`, { value }), value }));
+    .map(([name, value]) => ({
+      label: t(`monitoring.chart.${getLabelKey(name)}`, { value }),
+      tone: name.startsWith('diastolic') ? 'secondSeries' : 'warning',
+      value,
+    }));
 }
 
 // A reading carries the thresholds that flagged it, so the marker is on the value that was outside them.
