@@ -1,6 +1,5 @@
 import { createSamplePdf } from '../../server/dev/sample-pdf.js';
-
-export const getButton = (page, name) => page.getByRole('button', { exact: typeof name === 'string', name });
+import { getButton } from './monitoring.js';
 
 export const getLettersTabPath = (patient) => `/patients/${patient.id}?tab=letters`;
 export const getLetterFormPath = (patient) => `/patients/${patient.id}/letters/new`;

@@ -11,11 +11,12 @@ import {
   confirmSend,
   countStoredCopies,
   fillLetter,
-  getButton,
   getLetterFormPath,
   getLettersTabPath,
   openLetters,
 } from '../support/letters.js';
+import { getButton } from '../support/monitoring.js';
+import { leaveApp, MINUTE_MS } from '../support/settings.js';
 
 const { body: BODY, title: TITLE } = buildLetter();
 
@@ -57,6 +58,40 @@ test('announces a letter without its content, and opens it on a tap', async ({ o
   expect([notification.title, notification.body]).toEqual(['You have a new letter', undefined]);
   await callFake(phone, 'notifications', 'tapNotification');
   await expect(getVisibleText(phone, BODY)).toBeVisible();
+});
+
+test('shows no notification when letter notifications are off', async ({ openPhone, server }) => {
+  const group = await server.createCareGroup();
+
+  await group.patient.strictApi.patch('/users/current', { notifiesLetters: false });
+
+  const phone = await openPhone(group.patient);
+
+  await callFake(phone, 'notifications', 'setPermission', 'granted');
+  await expect(getButton(phone, /^Letters/)).toContainText('No letters');
+  await postLetter(group);
+  await callFake(phone, 'push', 'sendPush');
+  await expect(getButton(phone, /^Letters/)).toContainText('1 unread');
+
+  expect(await callFake(phone, 'notifications', 'listDisplayed')).toEqual([]);
+});
+
+test('leaves a letter that loads behind the lock unread until the unlock', async ({ openPhone, server }) => {
+  const { letter, patient } = await createGroupWithLetter(server);
+  const letterPattern = `**/letters/${letter.id}`;
+  const phone = await openPhone(patient, { prepare: (page) => failRequests(page, letterPattern) });
+  const getUnreadCount = async () => (await listLetters(patient)).unreadCount;
+
+  await openLetters(phone, TITLE);
+  await getButton(phone, 'Retry').waitFor();
+  await leaveApp(phone, 5 * MINUTE_MS);
+  await phone.unroute(letterPattern);
+  await callFake(phone, 'appState', 'setState', 'active');
+  await phone.getByText(BODY).waitFor({ state: 'attached' });
+  expect(await getUnreadCount()).toBe(1);
+
+  await getButton(phone, 'Unlock with phone passcode').click();
+  await expect.poll(getUnreadCount).toBe(0);
 });
 
 test('finds a letter on open when registration and the socket fail', async ({ openPhone, server }) => {

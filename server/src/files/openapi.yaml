@@ -11,6 +11,8 @@ paths:
         content:
           application/pdf:
             schema: { type: string, format: binary }
+          '*/*':
+            schema: { type: string, format: binary, description: The content decides whether it is a PDF. }
       responses:
         '201':
           description: The stored file.

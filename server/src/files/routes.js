@@ -6,7 +6,7 @@ import { findFile, insertFile } from './queries.js';
 import { assertIsPdf, buildPdfName, MAX_FILE_BYTES } from './rules.js';
 import { sendPdf } from './send-pdf.js';
 
-const parseRawBody = express.raw({ limit: MAX_FILE_BYTES, type: 'application/pdf' });
+const parseRawBody = express.raw({ limit: MAX_FILE_BYTES, type: '*/*' });
 
 const createSizeError = () => errors.fileTooLarge(`request body exceeds ${MAX_FILE_BYTES} bytes`);
 
@@ -20,7 +20,7 @@ function readUpload(request, response, next) {
 }
 
 export function createFileRoutes({ clock, database }) {
-  async function storeUpload({ body: content = Buffer.alloc(0), params: { teamId }, query }, response) {
+  async function storeUpload({ body: content, params: { teamId }, query }, response) {
     assertIsPdf(content);
 
     const file = { content, fileName: buildPdfName(query.fileName ?? ''), teamId, uploadedAt: clock.now() };

@@ -7,7 +7,7 @@ const HEADER_SEARCH_BYTES = 1024;
 const TRAILER_SEARCH_BYTES = 64 * 1024;
 
 export function assertIsPdf(content) {
-  if (!content.subarray(0, HEADER_SEARCH_BYTES).includes('%PDF-')) {
+  if (!Buffer.isBuffer(content) || !content.subarray(0, HEADER_SEARCH_BYTES).includes('%PDF-')) {
     throw errors.fileNotPdf(`request body has no %PDF- header in its first ${HEADER_SEARCH_BYTES} bytes`);
   }
   if (!content.subarray(-TRAILER_SEARCH_BYTES).includes('%%EOF')) {

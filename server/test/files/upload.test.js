@@ -54,10 +54,11 @@ test.each([
   expect(await postFile(clinician, content)).toMatchObject({ body: { code }, status: 422 });
 });
 
-test('refuses a JSON body', async () => {
+test.each(['application/json', 'image/png'])('refuses a body of type %s as not a PDF', async (type) => {
   const { clinician, team } = await server.createCareGroup();
+  const { body } = await clinician.api.post(`/teams/${team.id}/files`, '{}', { 'Content-Type': type });
 
-  expect((await clinician.api.post(`/teams/${team.id}/files`, { content: 'x' })).status).toBe(415);
+  expect(body.code).toBe('file_not_pdf');
 });
 
 test('refuses a declared length over 10 MB before the body is sent', async () => {

@@ -20,7 +20,14 @@ export function LetterFields({ control, patient }) {
     <Card gap="lg" style={styles.card}>
       <ChoiceField isInline control={control} label={t('letters.form.kind')} name="kind" options={KIND_OPTIONS} />
       <TextField control={control} label={t('letters.form.titleLabel')} name="title" />
-      <TextField multiline control={control} label={t('letters.form.body')} minHeight={200} name="body" />
+      <TextField
+        multiline
+        control={control}
+        hint={t('letters.form.bodyHint')}
+        label={t('letters.form.body')}
+        minHeight={180}
+        name="body"
+      />
       <PdfField
         isOptional
         control={control}

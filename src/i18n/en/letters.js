@@ -22,6 +22,7 @@ export const letters = {
     titleLabel: 'Title',
     titleRequired: 'Enter a title',
     body: 'Text',
+    bodyHint: 'Your name is added at the end.',
     contentRequired: 'Write the letter or attach a PDF',
     attachment: 'Attachment',
     attachmentHint: 'Up to 10 MB. Without one, your text becomes a PDF on your team’s letterhead.',

@@ -6,19 +6,30 @@ import { Screen, Text } from '../../components';
 import { FileActions } from '../../components/documents/file-actions';
 import { LetterContent } from '../../components/letters/letter-content';
 import { LetterState } from '../../components/letters/letter-state';
+import { useIsForeground } from '../../hooks/use-is-foreground';
 import { useLetter } from '../../hooks/use-letter';
+import { useLockState } from '../../hooks/use-lock-state';
 import { useRuntime } from '../../hooks/use-runtime';
 import { t } from '../../i18n';
 import { ROUTES } from '../../navigation/routes';
 import { buildReadMark, selectReadLetterIds } from '../../store/letters-slice';
 
+// A letter can finish loading in the background or behind the lock.
+function useIsVisible() {
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  const lockState = useLockState();
+
+  return isFocused && isForeground && !lockState?.isLocked;
+}
+
 /** Marks a letter read once its content is on screen. */
 function useReadMark(letter) {
   const { queue } = useRuntime();
-  const isFocused = useIsFocused();
+  const isVisible = useIsVisible();
   const readIds = useSelector(selectReadLetterIds);
   const markedIdRef = useRef(null);
-  const unreadId = letter && isFocused && !letter.readAt && !readIds.has(letter.id) ? letter.id : null;
+  const unreadId = letter && isVisible && !letter.readAt && !readIds.has(letter.id) ? letter.id : null;
 
   useEffect(() => {
     if (unreadId && unreadId !== markedIdRef.current) {
