@@ -8,7 +8,9 @@ test("a newly invited patient's high reading appears on the clinician's open scr
   server,
 }) => {
   const email = server.generateEmail();
-  const tablet = await openTablet(await server.createClinician(await server.createTeam()), { path: '/invite-patient' });
+  const tablet = await openTablet(await server.createClinician(await server.createTeam()), {
+    path: '/patients/invite',
+  });
   await submitPatientInvitation(tablet, {
     dob: '2 March 1949',
     email,

@@ -39,7 +39,7 @@ test('activation refuses a password without a digit', async ({ openPhone, server
 });
 
 test('a wrong NHS number is reported beside its field and the form keeps its input', async ({ openTablet, server }) => {
-  const tablet = await openTablet((await server.createCareGroup()).clinician, { path: '/invite-patient' });
+  const tablet = await openTablet((await server.createCareGroup()).clinician, { path: '/patients/invite' });
 
   await submitPatientInvitation(tablet, {
     dob: '2/3/1949',

@@ -72,7 +72,7 @@ export const CLINICIAN_SCREENS = [
 function ClinicianLayout({ children, navigation, state }) {
   return (
     <Row fill align="stretch">
-      <NavigationRail navigation={navigation} state={state} tabs={useAllowedTabs()} />
+      <NavigationRail navigation={navigation} screens={CLINICIAN_SCREENS} state={state} tabs={useAllowedTabs()} />
       <Stack fill role="main">
         {children}
         <FeatureComponents entryName="clinicianComponents" navigation={navigation} state={state} />

@@ -11,10 +11,12 @@ import { t } from '../i18n';
 import { colors, radii, sizes, spacing } from '../theme';
 import { openTab, ROUTES } from './routes';
 
-function getActiveTabName(state) {
-  const isRecordOpen = state.routes.some((route) => route.params?.patientId);
+/** The tab whose address the top screen's address extends, or else the tab under the stack. */
+function getActiveTabName({ routes }, tabs, screens) {
+  const { path = '' } = screens.find(({ name }) => name === routes.at(-1).name);
+  const parentTab = tabs.find((tab) => path.startsWith(`${tab.path}/`));
 
-  return isRecordOpen ? ROUTES.patients : (getFocusedRouteNameFromRoute(state.routes[0]) ?? ROUTES.worklist);
+  return parentTab?.name ?? getFocusedRouteNameFromRoute(routes[0]) ?? ROUTES.worklist;
 }
 
 function RailItem({ count, isActive, isExpanded, onPress, tab: { icon, title } }) {
@@ -39,12 +41,12 @@ function RailItem({ count, isActive, isExpanded, onPress, tab: { icon, title } }
   );
 }
 
-export function NavigationRail({ navigation, state, tabs }) {
+export function NavigationRail({ navigation, screens, state, tabs }) {
   const user = useUser();
   const { isWide } = useLayout();
   const insets = useSafeAreaInsets();
   const counts = { [ROUTES.clinic]: useWaitingPatientCount(), [ROUTES.worklist]: useWorklistCount() };
-  const activeTabName = getActiveTabName(state);
+  const activeTabName = getActiveTabName(state, tabs, screens);
   const insetStyle = { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingTop: insets.top };
 
   return (

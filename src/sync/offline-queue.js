@@ -21,8 +21,10 @@ export function createOfflineQueue({ cache, sendRequest, storage, store }) {
   const isServerHealthy = () => sendRequest({ isPublic: true, path: '/health' }).then(Boolean, () => false);
 
   function failItem(userId, item, failure) {
+    const isDropped = item.isDisposable && !(failure.canRetry && item.summary);
+
     return updateItems(userId, (items) =>
-      item.isDisposable ? removeItem(items, item.id) : changeItem(items, item.id, { failure }),
+      isDropped ? removeItem(items, item.id) : changeItem(items, item.id, { failure }),
     );
   }
 

@@ -184,6 +184,15 @@ describe('"Not sent"', () => {
     expect(listStoredValues()).toEqual([72]);
   });
 
+  test('keeps a draft after five 500 responses', async () => {
+    server.failNext('createReading', ...Array(5).fill(failures.apiError(500)));
+
+    await enqueueReading(context.phone, 71, { isDisposable: true, summary: { title: 'Draft' } });
+    await context.phone.waitUntilSent();
+
+    expect(context.phone.listFailedItems()).toHaveLength(1);
+  });
+
   test('sends an item again on Retry', async () => {
     await failWithServerErrors();
 

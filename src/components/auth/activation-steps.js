@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { Button, CardList, Field, ListRow, OptionRow, Row, Text, TextField } from '..';
 import { t } from '../../i18n';
 import { ROUTES } from '../../navigation/routes';
+import { NewPasswordField } from './credential-fields';
 
 const CODE_INPUT_PROPS = { autoCapitalize: 'characters', autoComplete: 'off', autoCorrect: false };
 
@@ -41,16 +42,7 @@ export function PasswordStep({ form }) {
   return (
     <>
       <Text color="textSecondary">{t('activation.passwordIntro')}</Text>
-      <TextField
-        isPassword
-        autoComplete="new-password"
-        control={form.control}
-        enterKeyHint="go"
-        hint={t('common.form.passwordRule')}
-        label={t('activation.newPassword')}
-        name="newPassword"
-        onSubmitEditing={form.submit}
-      />
+      <NewPasswordField form={form} />
     </>
   );
 }

@@ -9,7 +9,7 @@ import { useAction } from '../../hooks/use-action';
 import { useFeedback } from '../../hooks/use-feedback';
 import { t } from '../../i18n';
 import { useRequestPasswordResetMutation, useResetPasswordMutation } from '../../store/api/password-api';
-import { EmailField, NewPasswordField } from './password-fields';
+import { EmailField, NewPasswordField } from '../auth/credential-fields';
 
 const schema = v.object({
   email: accountEmailSchema,

@@ -10,7 +10,6 @@ export const activation = {
   alreadyActivated: 'Already set up? Sign in',
   passwordHeading: 'Choose a password',
   passwordIntro: 'You will use it with your email address to sign in.',
-  newPassword: 'New password',
   termsHeading: 'Before you start',
   emergencyTitle: 'Nearwell is not for emergencies',
   emergencyMessage: 'If you feel unwell, contact your healthcare provider. In an emergency, call 999.',

@@ -14,7 +14,7 @@ export const coreFeature = {
   ],
   clinicianComponents: [CurrentUserSync],
   clinicianScreens: [
-    { component: InvitePatientScreen, name: ROUTES.invitePatient, path: 'invite-patient' },
+    { component: InvitePatientScreen, name: ROUTES.invitePatient, path: 'patients/invite' },
     { component: PatientDetailScreen, name: ROUTES.patientDetail, path: 'patients/:patientId' },
     { component: PatientAccountScreen, name: ROUTES.patientAccount, path: 'patients/:patientId/account' },
     { component: EditPatientScreen, name: ROUTES.editPatient, path: 'patients/:patientId/edit' },

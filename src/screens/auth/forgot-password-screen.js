@@ -2,7 +2,7 @@ import { useState } from 'react';
 import * as v from 'valibot';
 
 import { Button, FormError, Screen, SubmitButton, Text } from '../../components';
-import { EmailField } from '../../components/settings/password-fields';
+import { EmailField } from '../../components/auth/credential-fields';
 import { ResetPasswordForm } from '../../components/settings/reset-password-form';
 import { accountEmailSchema } from '../../forms/account-email-schema';
 import { useAppForm } from '../../forms/use-app-form';

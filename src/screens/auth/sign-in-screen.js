@@ -3,6 +3,7 @@ import * as v from 'valibot';
 
 import { Button, FormError, Notice, SubmitButton, TextField } from '../../components';
 import { BrandedScreen } from '../../components/auth/branded-screen';
+import { EmailField } from '../../components/auth/credential-fields';
 import { buildRequiredTextSchema } from '../../forms/schemas';
 import { useAppForm } from '../../forms/use-app-form';
 import { useRuntime } from '../../hooks/use-runtime';
@@ -23,17 +24,7 @@ export function SignInScreen({ navigation }) {
   return (
     <BrandedScreen>
       {signOutReason ? <Notice message={t(`auth.signOutReasons.${signOutReason}`)} /> : null}
-      <TextField
-        autoCapitalize="none"
-        autoComplete="email"
-        autoCorrect={false}
-        control={form.control}
-        enterKeyHint="next"
-        inputMode="email"
-        label={t('auth.email')}
-        name="email"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
+      <EmailField enterKeyHint="next" form={form} onSubmitEditing={() => form.setFocus('password')} />
       <TextField
         isPassword
         autoComplete="current-password"

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { FormScreen, Text, TextField } from '../../components';
-import { NewPasswordField } from '../../components/settings/password-fields';
+import { NewPasswordField } from '../../components/auth/credential-fields';
 import { newPasswordSchema } from '../../forms/schemas';
 import { useAppForm } from '../../forms/use-app-form';
 import { useFeedback } from '../../hooks/use-feedback';
