@@ -1,6 +1,7 @@
 import { errors } from '../errors/index.js';
 
 const MAX_MAGNITUDE = 1_000_000;
+const MAX_TEXT_LENGTH = 5_000;
 
 function isAnswered(answer) {
   const value = typeof answer === 'string' ? answer.trim() : answer;
@@ -33,6 +34,13 @@ function checkNumber(question, answer) {
   return null;
 }
 
+function checkText(_question, answer) {
+  if (typeof answer !== 'string') {
+    return 'Enter your answer as text';
+  }
+  return answer.length > MAX_TEXT_LENGTH ? `Use ${MAX_TEXT_LENGTH.toLocaleString('en-GB')} characters or fewer` : null;
+}
+
 const isOptionIndex = ({ options }, index) => Number.isInteger(index) && index >= 0 && index < options.length;
 
 // Each returns a message for the patient, or null for a valid answer.
@@ -42,7 +50,7 @@ const ANSWER_CHECKS = {
   number: checkNumber,
   scale: checkNumber,
   single_choice: (question, answer) => (isOptionIndex(question, answer) ? null : 'Choose one of the options'),
-  text: (_question, answer) => (typeof answer === 'string' ? null : 'Enter your answer as text'),
+  text: checkText,
 };
 
 const checkAnswer = (question, answer) => (isAnswered(answer) ? ANSWER_CHECKS[question.kind](question, answer) : null);
@@ -65,7 +73,9 @@ function validateAnswers(questions, answers, check) {
 /** A draft may be incomplete, and holds a number question's answer as it was typed. */
 export function validateDraft(questions, answers) {
   validateAnswers(questions, answers, (question, answer) =>
-    question.kind === 'number' && !Array.isArray(answer) ? null : checkAnswer(question, answer),
+    question.kind === 'number' && isAnswered(answer) && !Array.isArray(answer)
+      ? checkText(question, String(answer))
+      : checkAnswer(question, answer),
   );
 }
 

@@ -255,7 +255,7 @@ schemas:
     maxProperties: 100
     additionalProperties:
       anyOf:
-        - { type: string, maxLength: 5000, nullable: true }
+        - { type: string, nullable: true, description: 'At most 5,000 characters.' }
         - { type: number }
         - { type: array, maxItems: 30, uniqueItems: true, items: { type: integer } }
   Questionnaire:

@@ -94,10 +94,10 @@ describe('validation', () => {
     expect(response.status).toBe(400);
   });
 
-  test('refuses text over 5,000 characters', async () => {
+  test('refuses text over 5,000 characters and names the limit', async () => {
     const { response } = await submitToQuestions([TEXT], ['a'.repeat(5_001)]);
 
-    expect(response.status).toBe(400);
+    expect(Object.values(response.body.fields)).toEqual(['Use 5,000 characters or fewer']);
   });
 
   test('refuses an answer to an unknown question', async () => {
