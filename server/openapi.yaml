@@ -3952,8 +3952,8 @@ components:
       additionalProperties:
         anyOf:
           - type: string
-            maxLength: 5000
             nullable: true
+            description: At most 5,000 characters.
           - type: number
           - type: array
             maxItems: 30
