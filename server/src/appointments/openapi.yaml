@@ -85,8 +85,14 @@ paths:
       summary: The times of a bookable clinician's open appointments that overlap a period, at most 500.
       x-access: clinician
       parameters:
-        - { name: from, in: query, required: true, schema: { $ref: '#/components/schemas/Instant' } }
-        - { name: to, in: query, required: true, schema: { $ref: '#/components/schemas/Instant' } }
+        - {
+            name: from,
+            in: query,
+            required: true,
+            allowReserved: true,
+            schema: { $ref: '#/components/schemas/Instant' },
+          }
+        - { name: to, in: query, required: true, allowReserved: true, schema: { $ref: '#/components/schemas/Instant' } }
       responses:
         '200':
           description: The periods, by start.

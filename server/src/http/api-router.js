@@ -12,6 +12,14 @@ const JSON_BODY_LIMIT = '256kb';
 
 const toExpressPath = (path) => path.replace(/{(\w+)}/g, ':$1');
 
+// The validator treats a body whose Content-Type it cannot read as absent, which would discard an optional body.
+function rejectUnparsedBody(request, _response, next) {
+  if (request.is('json') === false && request.get('Content-Length') !== '0') {
+    throw errors.requestInvalid('Content-Type must be application/json', { status: 415 });
+  }
+  next();
+}
+
 // Express leaves `body` undefined when a request has none, which the validator allows for an optional body.
 function applyDefaultBody(request, _response, next) {
   request.body ??= {};
@@ -54,6 +62,7 @@ export function createApiRouter(context, handlers) {
       toExpressPath(path),
       createAccessGuard(guardContext, definition),
       parseJson,
+      definition.requestBody?.content['application/json'] ? rejectUnparsedBody : [],
       validateRequest,
       applyDefaultBody,
       definition['x-audit'] ? createViewAuditor(context, definition['x-audit']) : [],
