@@ -1,0 +1,74 @@
+import Ajv from 'ajv';
+import addFormats from 'ajv-formats';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { createFixtures } from '../support/operations/fixtures.js';
+import { buildRequest, CONTRACT, OPERATIONS, sendRequest } from '../support/operations/index.js';
+import { getBodySchema, listInputs, replaceInput } from '../support/operations/inputs.js';
+import { setUpTestServer } from '../support/test-server.js';
+import { listHostileValues, OVERFLOWING_NUMBER } from './hostile-values.js';
+
+const SEED = Number(process.env.PROPERTY_SEED ?? 2027);
+const RUNS_PER_INPUT = Number(process.env.PROPERTY_RUNS_PER_INPUT ?? 3);
+
+const server = setUpTestServer({ environment: { RATE_LIMIT_PER_MINUTE: '1000000' } });
+const ajv = addFormats(new Ajv({ strict: false, strictNumbers: true, validateSchema: false }));
+
+const compileSchema = (schema) => ajv.compile({ ...schema, components: CONTRACT.components });
+
+/** Puts one hostile value into the valid `request`. `valueIndex` wraps around. */
+function mutateRequest(operation, request, { inputIndex, isTyped, valueIndex }) {
+  const input = listInputs(operation, request.body)[inputIndex];
+  const validValue = input.path.reduce((parent, key) => parent?.[key], request);
+  const { otherValues, typedValues } = listHostileValues(input, validValue);
+  const values = isTyped ? typedValues : otherValues;
+  const value = values[valueIndex % values.length];
+  const mutatedRequest = replaceInput(request, input.path, value);
+  const description = `${input.path.join('.')} = ${JSON.stringify(value)?.slice(0, 100)}`;
+
+  if (!getBodySchema(operation)) {
+    return { description, request: mutatedRequest };
+  }
+
+  const body = JSON.stringify(mutatedRequest.body ?? null).replace(`"${OVERFLOWING_NUMBER}"`, '1e999');
+
+  return { description, request: { ...mutatedRequest, body, headers: { 'Content-Type': 'application/json' } } };
+}
+
+// The API client checks each JSON response, a refusal included, against openapi.yaml.
+test.each(OPERATIONS.filter((operation) => operation.allowed && listInputs(operation).length > 0))(
+  '$operationId never fails on a hostile value, and refuses a body outside its schema',
+  async (operation) => {
+    const bodySchema = getBodySchema(operation);
+    const isValidBody = bodySchema && compileSchema(bodySchema);
+    const inputCount = listInputs(operation, operation.body).length;
+    const mutationArbitrary = fc.record({
+      inputIndex: fc.nat(inputCount - 1),
+      isTyped: fc.constantFrom(true, true, false),
+      valueIndex: fc.nat(),
+    });
+    let fixtures = createFixtures(server);
+
+    async function checkMutation(mutation) {
+      const { description, request } = mutateRequest(operation, await buildRequest(fixtures, operation), mutation);
+      const { ok, status, type } = await sendRequest(await fixtures.get(operation.allowed[0]), operation, request);
+
+      // A stored change would make later requests stop at a conflict.
+      if (ok && operation.method !== 'get') {
+        fixtures = createFixtures(server);
+      }
+      expect(status, description).toBeLessThan(500);
+      if (!ok || (isValidBody && !isValidBody(JSON.parse(request.body)))) {
+        expect({ ok, type }, description).toEqual({ ok: false, type: 'application/json' });
+      }
+    }
+
+    await fc.assert(fc.asyncProperty(fc.noBias(mutationArbitrary), checkMutation), {
+      endOnFailure: true,
+      includeErrorInReport: true,
+      numRuns: inputCount * RUNS_PER_INPUT,
+      seed: SEED + OPERATIONS.indexOf(operation),
+    });
+  },
+);
