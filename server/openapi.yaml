@@ -150,11 +150,13 @@ paths:
         - name: from
           in: query
           required: true
+          allowReserved: true
           schema:
             $ref: "#/components/schemas/Instant"
         - name: to
           in: query
           required: true
+          allowReserved: true
           schema:
             $ref: "#/components/schemas/Instant"
       responses:
