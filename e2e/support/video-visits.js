@@ -79,6 +79,7 @@ export function getReceivedMedia(page) {
 
     return {
       audio: findInbound('audio')?.packetsReceived ?? 0,
+      audioEnergy: findInbound('audio')?.totalAudioEnergy ?? 0,
       candidateType: stats.get(pair?.localCandidateId)?.candidateType,
       video: findInbound('video')?.framesDecoded ?? 0,
     };

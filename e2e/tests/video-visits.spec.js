@@ -133,6 +133,8 @@ test('resumes the call after a reload and still shows the other patient waiting'
   await expect(tablet.getByRole('button', { name: 'Admit Tomasz Bielski' })).toBeDisabled();
   await expectMediaFlow(tablet);
   await expectMediaFlow(phone);
+  // Energy is counted only for sound that is played.
+  await expect.poll(async () => (await getReceivedMedia(tablet)).audioEnergy).toBeGreaterThan(0);
 });
 
 test('restarts ICE on the same peer connection after a change of network', async ({ openVisit }) => {
