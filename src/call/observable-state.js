@@ -1,19 +1,14 @@
-/** State for `useSyncExternalStore`. `setState` merges, and notifies only when a value differs. */
-export function createObservableState(initialState) {
-  const listeners = new Set();
-  let state = initialState;
+import { createObservable } from '../session/create-observable';
 
-  return {
-    getState: () => state,
-    setState(changes) {
-      if (Object.entries(changes).some(([key, value]) => state[key] !== value)) {
-        state = { ...state, ...changes };
-        [...listeners].forEach((listener) => listener());
-      }
-    },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-  };
+/** An observable object. `setState` merges, and notifies only when a value differs. */
+export function createObservableState(initialState) {
+  const { getValue: getState, setValue, subscribe } = createObservable(initialState);
+
+  function setState(changes) {
+    if (Object.entries(changes).some(([key, value]) => getState()[key] !== value)) {
+      setValue({ ...getState(), ...changes });
+    }
+  }
+
+  return { getState, setState, subscribe };
 }
