@@ -3262,7 +3262,8 @@ components:
     Instant:
       type: string
       format: date-time
-      pattern: ^[12]\d{3}-\d\d-\d\dT\d\d:\d\d:[0-5]\d(\.\d+)?(Z|[+-]\d\d:\d\d)$
+      description: Years 1000 to 2999. With an offset, 1900 to 2099, so that the UTC form is in range too.
+      pattern: ^([12]\d{3}(?=.*Z$)|(19|20)\d\d)-\d\d-\d\dT\d\d:\d\d:[0-5]\d(\.\d+)?(Z|[+-]\d\d:\d\d)$
     OptionalInstant:
       type: string
       format: date-time

@@ -37,7 +37,10 @@ components:
         fields: { type: object, additionalProperties: { type: string }, description: Messages by body field path. }
     Id: { type: string, pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$' }
     Instant:
-      { type: string, format: date-time, pattern: '^[12]\d{3}-\d\d-\d\dT\d\d:\d\d:[0-5]\d(\.\d+)?(Z|[+-]\d\d:\d\d)$' }
+      type: string
+      format: date-time
+      description: Years 1000 to 2999. With an offset, 1900 to 2099, so that the UTC form is in range too.
+      pattern: '^([12]\d{3}(?=.*Z$)|(19|20)\d\d)-\d\d-\d\dT\d\d:\d\d:[0-5]\d(\.\d+)?(Z|[+-]\d\d:\d\d)$'
     OptionalInstant: { type: string, format: date-time, nullable: true }
     CalendarDate: { type: string, format: date }
     Name: { type: string, maxLength: 200, pattern: '\S' }
