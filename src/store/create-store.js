@@ -10,6 +10,7 @@ import { monitoringReducer } from './monitoring-slice';
 import { questionnairesReducer } from './questionnaires-slice';
 import { queueReducer } from './queue-slice';
 import { recoveryReducer } from './recovery-slice';
+import { resourcesReducer } from './resources-slice';
 import { selfManagementReducer } from './self-management-slice';
 import { sessionReducer } from './session-slice';
 
@@ -23,6 +24,7 @@ const CACHE_REDUCERS = {
   monitoring: monitoringReducer,
   questionnaires: questionnairesReducer,
   recovery: recoveryReducer,
+  resources: resourcesReducer,
   selfManagement: selfManagementReducer,
 };
 
