@@ -4,6 +4,7 @@ import { callFake, getVisibleText } from '../support/fixtures.js';
 import { choosePdf, getButton, getField, openSelfManagement, routeVideo } from '../support/self-management.js';
 
 const LIST_PATTERN = /\/(resources|goals|diary-entries)(\?|$)/;
+const PDF_DRAW_DELAY_MS = 4_000;
 const LONG_TEXT = 'Walk to the end of the garden and back again without stopping, using one crutch on level ground';
 
 const capture = (page, name) => captureScreen(page, `self-management/${name}`);
@@ -12,6 +13,14 @@ const getRecordPath = (patient) => `/patients/${patient.id}?tab=self-management`
 async function captureBehindButton(page, buttonName, name) {
   await getButton(page, buttonName).click();
   await capture(page, name);
+  await getButton(page, 'Back').click();
+}
+
+// The browser's PDF viewer gives the page no event when it has drawn.
+async function capturePdf(page) {
+  await getButton(page, /^Using stairs/).click();
+  await page.waitForTimeout(PDF_DRAW_DELAY_MS);
+  await capture(page, 'pdf');
   await getButton(page, 'Back').click();
 }
 
@@ -37,7 +46,7 @@ test('patient', async ({ openPhone, sample }) => {
   await getButton(phone, 'Back').click();
   await phone.getByRole('tab', { name: 'Guides' }).click();
   await captureBehindButton(phone, /^Managing swelling/, 'article');
-  await captureBehindButton(phone, /^Using stairs/, 'pdf');
+  await capturePdf(phone);
   await getButton(phone, /^Knee exercises for/).click();
   await capture(phone, 'video');
   await captureBehindButton(phone, 'Play video', 'video-error');
@@ -102,7 +111,7 @@ test('library', async ({ openTablet, sample, server }) => {
 
   await getButton(tablet, /^Using stairs/).waitFor();
   await capture(tablet, 'library');
-  await captureBehindButton(tablet, /^Using stairs/, 'pdf');
+  await capturePdf(tablet);
   await getButton(tablet, /^Managing swelling/).click();
   await capture(tablet, 'article');
   await captureBehindButton(tablet, 'Edit', 'resource-form-article');

@@ -28,7 +28,6 @@ test('a clinician fills an empty library and assigns it, and the patient opens e
   const phone = await openPhone(patient);
   const tablet = await openTablet(clinician, { path: '/library' });
 
-  await openSelfManagement(phone, 'Guides');
   await startResource(tablet, 'Article', 'Swelling');
   await getField(tablet, 'Article').fill('# What helps\n- <b>Rest</b> with your leg raised');
   await getButton(tablet, 'Save resource').click();
@@ -47,6 +46,7 @@ test('a clinician fills an empty library and assigns it, and the patient opens e
   }
   await getButton(tablet, 'Assign 3 resources').click();
 
+  await getButton(phone, '3 new from your care team').click();
   await getButton(phone, /^Swelling/).click();
   await expect(getVisibleText(phone, '<b>Rest</b> with your leg raised')).toBeVisible();
   await getButton(phone, 'Back').click();

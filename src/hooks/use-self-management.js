@@ -3,7 +3,8 @@ import { useSelector } from 'react-redux';
 
 import { useListAssignedResourcesQuery } from '../store/api/resource-api';
 import { useListGoalsQuery, useListRecentDiaryEntriesQuery } from '../store/api/self-management-api';
-import { buildDiary, selectOwnDiary, selectOwnGoals, selectOwnResources } from '../store/self-management-slice';
+import { selectOwnResources } from '../store/resources-slice';
+import { buildDiary, selectOwnDiary, selectOwnGoals } from '../store/self-management-slice';
 import { useUser } from './use-user';
 
 // A patient reads the persisted slice and passes no `patientId`. A clinician reads the query for `patientId`.

@@ -3,13 +3,11 @@ import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 
 import { mergeDiaryEntries } from '../domain/diary';
 import { mergeGoalEntries } from '../domain/goals';
-import { resourceApi } from './api/resource-api';
 import { selfManagementApi } from './api/self-management-api';
 import { createPendingItemsSelector, matchItemSent } from './queue-slice';
 
 export const DIARY_ENTRY_KIND = 'diaryEntry';
 export const GOAL_ENTRY_KIND = 'goalEntry';
-export const RESOURCE_OPENED_KIND = 'resourceOpened';
 
 const { createGoal, listGoals, listRecentDiaryEntries, updateGoal } = selfManagementApi.endpoints;
 
@@ -18,11 +16,6 @@ function createListReducer(name, selectList) {
   return (state, { payload }) => {
     state[name] = copyWithStructuralSharing(original(state)[name], selectList(payload));
   };
-}
-
-// Always a new array, which makes the resource cache retry a PDF that it could not fetch.
-function storeResources(state, { payload }) {
-  state.resources = [...payload.items];
 }
 
 function storeGoal(state, { payload: goal }) {
@@ -52,14 +45,6 @@ function storeDiaryEntry(state, { payload: { item, record } }) {
   }
 }
 
-function markResourceOpened(state, { payload: { item } }) {
-  const resource = state.resources?.find(({ id }) => id === item.meta.resourceId);
-
-  if (resource) {
-    resource.openedAt ??= item.createdAt;
-  }
-}
-
 /** `olderEntriesDate` is the date where the entries that are not in this page start, or null when there are none. */
 export function buildDiary({ items, nextCursor }) {
   return { entries: items, olderEntriesDate: nextCursor ? items.at(-1).date : null };
@@ -68,11 +53,10 @@ export function buildDiary({ items, nextCursor }) {
 const selfManagementSlice = createSlice({
   name: 'selfManagement',
   // Each part is null until it has loaded.
-  initialState: { diary: null, goals: null, resources: null },
+  initialState: { diary: null, goals: null },
   reducers: {},
   extraReducers: (builder) =>
     builder
-      .addMatcher(resourceApi.endpoints.listAssignedResources.matchFulfilled, storeResources)
       .addMatcher(
         listGoals.matchFulfilled,
         createListReducer('goals', ({ items }) => items),
@@ -80,24 +64,10 @@ const selfManagementSlice = createSlice({
       .addMatcher(listRecentDiaryEntries.matchFulfilled, createListReducer('diary', buildDiary))
       .addMatcher(isAnyOf(createGoal.matchFulfilled, updateGoal.matchFulfilled), storeGoal)
       .addMatcher(matchItemSent(GOAL_ENTRY_KIND), storeGoalEntry)
-      .addMatcher(matchItemSent(DIARY_ENTRY_KIND), storeDiaryEntry)
-      .addMatcher(matchItemSent(RESOURCE_OPENED_KIND), markResourceOpened),
+      .addMatcher(matchItemSent(DIARY_ENTRY_KIND), storeDiaryEntry),
 });
 
 export const selfManagementReducer = selfManagementSlice.reducer;
-
-export const selectStoredResources = (state) => state.cache.selfManagement.resources;
-
-/** The patient's resources, or null until loaded. */
-export const selectOwnResources = createSelector(
-  [selectStoredResources, createPendingItemsSelector(RESOURCE_OPENED_KIND)],
-  (resources, pendingItems) =>
-    resources?.map((resource) => {
-      const item = pendingItems.find(({ meta }) => meta.resourceId === resource.id);
-
-      return item ? { ...resource, openedAt: resource.openedAt ?? item.createdAt } : resource;
-    }) ?? null,
-);
 
 /** The patient's goals with their queued entries (`isPending`), or null until loaded. */
 export const selectOwnGoals = createSelector(

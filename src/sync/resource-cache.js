@@ -1,4 +1,4 @@
-import { selectStoredResources } from '../store/self-management-slice';
+import { selectStoredResources } from '../store/resources-slice';
 import { createOfflineCopies } from './offline-copies';
 
 const MAX_STORED_PDF_BYTES = 25 * 1024 * 1024;

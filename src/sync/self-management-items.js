@@ -2,7 +2,8 @@ import { formatFullDate } from '../domain/dates';
 import { formatGoalAmount, getGoalProgress } from '../domain/goals';
 import { t } from '../i18n';
 import { ROUTES } from '../navigation/routes';
-import { DIARY_ENTRY_KIND, GOAL_ENTRY_KIND, RESOURCE_OPENED_KIND } from '../store/self-management-slice';
+import { RESOURCE_OPENED_KIND } from '../store/resources-slice';
+import { DIARY_ENTRY_KIND, GOAL_ENTRY_KIND } from '../store/self-management-slice';
 
 export function buildGoalEntryItem(goal, { date, value }) {
   return {

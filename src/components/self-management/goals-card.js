@@ -9,6 +9,7 @@ import { useGoals } from '../../hooks/use-self-management';
 import { t } from '../../i18n';
 import { ROUTES } from '../../navigation/routes';
 import { spacing } from '../../theme';
+import { NewGuidesCard } from '../resources/new-guides-card';
 import { describeProgress, GoalProgressBar } from './goal-progress';
 
 const MAX_ROW_COUNT = 3;
@@ -38,8 +39,7 @@ function GoalRow({ goal, today }) {
   );
 }
 
-/** Home's card with today's goals. Renders nothing when there are none. */
-export function GoalsCard() {
+function TodayGoals() {
   const navigation = useNavigation();
   const today = toCalendarDate(useNow());
   const goals = useGoals().items.filter((goal) => goal.active);
@@ -65,6 +65,16 @@ export function GoalsCard() {
       </CardList>
     </Stack>
   ) : null;
+}
+
+/** Self-management on Home: new guides, then today's goals. Renders nothing when there are neither. */
+export function GoalsCard() {
+  return (
+    <>
+      <NewGuidesCard />
+      <TodayGoals />
+    </>
+  );
 }
 
 const styles = StyleSheet.create({ bar: { marginTop: spacing.xs } });

@@ -26,4 +26,4 @@ export function RecordSection({ action, children, emptyMessage, isEmpty, query, 
   );
 }
 
-const styles = StyleSheet.create({ heading: { minHeight: sizes.touchTarget } });
+const styles = StyleSheet.create({ heading: { alignContent: 'center', minHeight: sizes.touchTarget } });

@@ -5,6 +5,7 @@ export const resources = {
   readingTime: '{{count}} min read',
   updated: 'Updated {{date}}',
   new: 'New',
+  newCount: '{{count}} new from your care team',
   opened: 'Opened',
   notOpened: 'Not opened',
   emptyTitle: 'No guides yet',
