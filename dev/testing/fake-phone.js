@@ -1,9 +1,9 @@
-import { Fragment } from 'react';
 import { View } from 'react-native';
 import WebSocket from 'ws';
 
 import { createRuntime } from '../../src/runtime';
 import { createMemoryStorage } from '../../src/services/memory-storage';
+import { plainKeyboard } from '../../src/services/plain-keyboard';
 import { createDevicePersistence } from '../../src/session/device-persistence';
 import { selectFailedItems, selectIsQueueLoaded, selectPendingItems } from '../../src/store/queue-slice';
 import { selectSession } from '../../src/store/session-slice';
@@ -53,7 +53,7 @@ export function createFakePhone(server) {
         {
           apiBaseUrl: server.url,
           DateTimeInput: View,
-          keyboard: { AvoidingView: View, Provider: Fragment },
+          keyboard: plainKeyboard,
           network,
           persistence,
           usesAddresses: false,

@@ -1,5 +1,5 @@
-import { createContext, useContext, useEffect, useRef } from 'react';
-import { BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, useContext, useEffect, useEffectEvent, useRef } from 'react';
+import { AccessibilityInfo, BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,21 +15,33 @@ function DialogSurface({ actions, children, onDismiss, title, width = sizes.narr
   const { keyboard } = useServices();
   const insets = useSafeAreaInsets();
   const surfaceRef = useRef(null);
+  const titleRef = useRef(null);
+  const dismiss = useEffectEvent(onDismiss);
 
-  useEffect(() => surfaceRef.current?.focus?.(), []);
+  // On a phone `focus` does nothing for a view, and the screen reader has a focus of its own.
+  function focusDialog() {
+    if (Platform.OS === 'web') {
+      surfaceRef.current.focus();
+    } else {
+      AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+    }
+  }
 
+  useEffect(focusDialog, []);
+
+  // The latest listener is called first, so subscribing again would take Back from a dialog above this one.
   useEffect(() => {
     if (Platform.OS !== 'android') {
       return undefined;
     }
 
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss();
+      dismiss();
       return true;
     });
 
     return () => subscription.remove();
-  }, [onDismiss]);
+  }, []);
 
   return (
     <keyboard.AvoidingView style={styles.backdrop}>
@@ -44,12 +56,17 @@ function DialogSurface({ actions, children, onDismiss, title, width = sizes.narr
           onAccessibilityEscape={onDismiss}
           onKeyUp={(event) => event.key === 'Escape' && onDismiss()}
         >
-          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled" tabIndex={0}>
-            <Text headingLevel={2} variant="heading">
+          <keyboard.ResizableScrollView
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+            style={styles.scrollView}
+            tabIndex={0}
+          >
+            <Text ref={titleRef} headingLevel={2} variant="heading">
               {title}
             </Text>
             {children}
-          </ScrollView>
+          </keyboard.ResizableScrollView>
           <Row wrap gap="sm" justify="flex-end" style={styles.actions}>
             {actions}
           </Row>
@@ -77,6 +94,7 @@ const styles = StyleSheet.create({
   backdrop: { backgroundColor: colors.backdrop, flex: 1 },
   content: { gap: spacing.lg, paddingBottom: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.xl },
   frame: { alignItems: 'center', flex: 1, justifyContent: 'center', padding: spacing.lg },
+  scrollView: { flexGrow: 0 },
   surface: {
     backgroundColor: colors.surface,
     borderRadius: radii.hero,

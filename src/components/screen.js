@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,15 +8,18 @@ import { useServices } from '../hooks/use-runtime';
 import { colors, sizes, spacing } from '../theme';
 import { ClinicianHeader, PatientHeader } from './screen-header';
 
+// The space below the caret for the rest of its field and one line of error text.
+const CARET_CLEARANCE = 56;
+
 /** Scrolling content with the gutter, a gap between its children and pull to refresh. */
-export function ScrollBody({ canRefresh = true, children, style, ...props }) {
+export function ScrollBody({ canRefresh = true, children, ScrollComponent = ScrollView, style, ...props }) {
   const { gutter, isClinician } = useLayout();
   const refreshControl = useRefreshControl();
   const roleStyle = isClinician ? styles.clinicianBody : styles.centered;
   const padding = { paddingBottom: gutter, paddingHorizontal: gutter, paddingTop: isClinician ? 0 : gutter };
 
   return (
-    <ScrollView
+    <ScrollComponent
       contentContainerStyle={[styles.body, padding, roleStyle, style]}
       keyboardShouldPersistTaps="handled"
       refreshControl={canRefresh ? refreshControl : undefined}
@@ -23,7 +27,7 @@ export function ScrollBody({ canRefresh = true, children, style, ...props }) {
       {...props}
     >
       {children}
-    </ScrollView>
+    </ScrollComponent>
   );
 }
 
@@ -38,27 +42,42 @@ export function Screen({ bodyProps, children, footer, header, isPlain = false, i
   const { keyboard } = useServices();
   const { gutter, isClinician } = useLayout();
   const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
   const Header = isClinician ? ClinicianHeader : PatientHeader;
   const hasTabBar = headerProps.isTab && !isClinician;
   const backgroundColor = isPlain && !isClinician ? colors.surface : colors.background;
+  // The clinician's navigation rail takes the left inset.
+  const sideInsets = { paddingLeft: isClinician ? 0 : insets.left, paddingRight: insets.right };
 
   return (
-    <View style={[styles.fill, { backgroundColor }]}>
+    <View style={[styles.fill, { backgroundColor }, sideInsets]}>
       {header ?? <Header {...headerProps} />}
-      <keyboard.AvoidingView style={styles.fill}>
-        {isScrollable ? (
-          <ScrollBody {...bodyProps}>{children}</ScrollBody>
-        ) : (
+      {isClinician ? <View style={[styles.statusBarBackground, { height: insets.top }]} /> : null}
+      {isScrollable ? (
+        <ScrollBody
+          bottomOffset={(footer ? footerHeight : 0) + CARET_CLEARANCE}
+          extraKeyboardSpace={-insets.bottom}
+          ScrollComponent={keyboard.AwareScrollView}
+          {...bodyProps}
+        >
+          {children}
+        </ScrollBody>
+      ) : (
+        <keyboard.AvoidingView style={styles.fill}>
           <View style={styles.fill}>{children}</View>
-        )}
-        {footer ? (
-          <View style={styles.footer}>
-            <View style={[styles.footerContent, { paddingHorizontal: gutter }, !isClinician && styles.centered]}>
-              {footer}
-            </View>
+        </keyboard.AvoidingView>
+      )}
+      {footer ? (
+        <keyboard.StickyView
+          offset={{ opened: insets.bottom }}
+          style={styles.footer}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        >
+          <View style={[styles.footerContent, { paddingHorizontal: gutter }, !isClinician && styles.centered]}>
+            {footer}
           </View>
-        ) : null}
-      </keyboard.AvoidingView>
+        </keyboard.StickyView>
+      ) : null}
       {hasTabBar ? null : (
         <View style={{ backgroundColor: footer ? colors.surface : backgroundColor, height: insets.bottom }} />
       )}
@@ -73,4 +92,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   footer: { backgroundColor: colors.surface, borderTopColor: colors.divider, borderTopWidth: 1 },
   footerContent: { gap: spacing.sm, paddingVertical: spacing.md },
+  // The status bar's text is white, and the clinician's header is light.
+  statusBarBackground: { backgroundColor: colors.rail, left: 0, position: 'absolute', right: 0, top: 0 },
 });

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, Logo, Row, Stack, Text } from '..';
@@ -7,6 +7,8 @@ import { t } from '../../i18n';
 import { colors, radii, sizes, spacing } from '../../theme';
 
 const TALL_WINDOW_HEIGHT = 700;
+// The space below the caret that brings the submit button above the keyboard with the password field.
+const CARET_CLEARANCE = 170;
 
 /** The brand header and the permanent "contact your provider" footer around a sign-in or unlock form. */
 export function BrandedScreen({ children }) {
@@ -16,22 +18,25 @@ export function BrandedScreen({ children }) {
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      <keyboard.AvoidingView style={styles.body}>
-        <ScrollView bounces={false} keyboardShouldPersistTaps="handled">
-          <View style={[styles.hero, isTall && styles.tallHero]}>
-            <Stack style={styles.column}>
-              <Logo size={isTall ? 56 : 40} />
-              <Text color="onPrimary" headingLevel={1} style={styles.name} variant="title">
-                {t('common.appName')}
-              </Text>
-              <Text color="onPrimarySecondary">{t('common.tagline')}</Text>
-            </Stack>
-          </View>
-          <Stack gap="md" style={[styles.column, styles.form]}>
-            {children}
+      <keyboard.AwareScrollView
+        bottomOffset={CARET_CLEARANCE}
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.body}
+      >
+        <View style={[styles.hero, isTall && styles.tallHero]}>
+          <Stack style={styles.column}>
+            <Logo size={isTall ? 56 : 40} />
+            <Text color="onPrimary" headingLevel={1} style={styles.name} variant="title">
+              {t('common.appName')}
+            </Text>
+            <Text color="onPrimarySecondary">{t('common.tagline')}</Text>
           </Stack>
-        </ScrollView>
-      </keyboard.AvoidingView>
+        </View>
+        <Stack gap="md" style={[styles.column, styles.form]}>
+          {children}
+        </Stack>
+      </keyboard.AwareScrollView>
       <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
         <Row align="flex-start" gap="md" style={styles.column}>
           <Icon name="information-outline" />

@@ -1,7 +1,5 @@
-import { Fragment } from 'react';
-import { View } from 'react-native';
-
 import { appState } from '../app-state';
+import { plainKeyboard } from '../plain-keyboard';
 import { createBrowserPersistence } from './browser-persistence';
 import { createCallServices } from './call';
 import { DateTimeInput } from './date-time-input';
@@ -25,8 +23,7 @@ export function createWebServices() {
     appState,
     captureFocus,
     DateTimeInput,
-    // A browser resizes the page for its keyboard.
-    keyboard: { AvoidingView: View, Provider: Fragment },
+    keyboard: plainKeyboard,
     network,
     persistence: createBrowserPersistence(),
     printText,
