@@ -25,10 +25,10 @@ export function ListRow({
   tone,
   trailing,
 }) {
-  const { isCramped } = useLayout();
+  const { hasLargeText, isCramped } = useLayout();
   const content = (
     <>
-      {leading ?? (icon ? <IconCircle icon={icon} tone={tone} /> : null)}
+      {leading ?? (icon && !hasLargeText ? <IconCircle icon={icon} tone={tone} /> : null)}
       <Stack fill>
         <Text color={titleColor} variant={titleVariant}>
           {title}
@@ -38,7 +38,7 @@ export function ListRow({
         {isCramped && trailing ? <Row style={styles.stackedTrailing}>{trailing}</Row> : null}
       </Stack>
       {isCramped ? null : trailing}
-      {onPress ? <Icon color="outline" name="chevron-right" /> : null}
+      {onPress && !hasLargeText ? <Icon color="outline" name="chevron-right" /> : null}
     </>
   );
 

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useLayout } from '../hooks/use-layout';
 import { radii, spacing, tones } from '../theme';
 import { Icon } from './icon';
 import { Row, Stack } from './layout';
@@ -16,9 +17,11 @@ const DEFAULT_ICONS = {
 /** A tinted message. `isAlert` announces it when it appears; `children` holds its actions. */
 export function Notice({ children, icon, isAlert = false, message, title, tone = 'primary' }) {
   const { background, foreground } = tones[tone];
+  const { hasLargeText } = useLayout();
+  const Container = hasLargeText ? Stack : Row;
 
   return (
-    <Row
+    <Container
       align="flex-start"
       aria-live={isAlert ? 'assertive' : undefined}
       gap="md"
@@ -26,7 +29,7 @@ export function Notice({ children, icon, isAlert = false, message, title, tone =
       style={[styles.notice, { backgroundColor: background }]}
     >
       <Icon color={foreground} name={icon ?? DEFAULT_ICONS[tone]} />
-      <Stack fill>
+      <Stack fill={!hasLargeText} style={hasLargeText ? styles.stackedText : null}>
         {title ? <Text variant="strong">{title}</Text> : null}
         {message ? (
           <Text color="text" variant={tone === 'warning' && !title ? 'body' : 'detail'}>
@@ -35,10 +38,11 @@ export function Notice({ children, icon, isAlert = false, message, title, tone =
         ) : null}
         {children}
       </Stack>
-    </Row>
+    </Container>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { borderRadius: radii.card, padding: spacing.lg },
+  stackedText: { alignSelf: 'stretch' },
 });

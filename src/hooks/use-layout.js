@@ -1,19 +1,29 @@
 import { useWindowDimensions } from 'react-native';
 
 import { spacing } from '../theme';
+import { useServices } from './use-runtime';
 import { useUser } from './use-user';
 
 const WIDE_WIDTH = 1_000;
 const TABLET_WIDTH = 700;
 const NARROW_WIDTH = 340;
+const LARGE_TEXT_WIDTH = 260;
 
-/** `isWide` is a clinician's landscape tablet. `isCramped` is a very small phone or large text: stack rows vertically. */
+/**
+ * - `isWide`: a clinician's landscape tablet
+ * - `isCramped`: a very small phone or enlarged text; stack rows vertically
+ * - `hasLargeText`: a long word barely fits a line; drop decorative icons
+ */
 export function useLayout() {
-  const { fontScale, width } = useWindowDimensions();
+  const dimensions = useWindowDimensions();
+  const { width } = dimensions;
+  const fontScale = useServices().getFontScale?.() ?? dimensions.fontScale;
   const isClinician = useUser()?.role === 'clinician';
 
   return {
+    fontScale,
     gutter: isClinician && width >= TABLET_WIDTH ? spacing.xl : spacing.lg,
+    hasLargeText: width / fontScale < LARGE_TEXT_WIDTH,
     isClinician,
     isCramped: width / fontScale < NARROW_WIDTH,
     isWide: isClinician && width / fontScale >= WIDE_WIDTH,

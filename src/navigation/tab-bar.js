@@ -36,9 +36,9 @@ export function TabBar({ descriptors, navigation, state }) {
             <Text
               adjustsFontSizeToFit
               color={color}
-              maxFontSizeMultiplier={1.1}
+              maxFontSizeMultiplier={isCramped ? 1 : 1.2}
               numberOfLines={1}
-              style={isSelected ? styles.selectedLabel : null}
+              style={[isCramped && styles.narrowLabel, isSelected && styles.selectedLabel]}
               variant="caption"
             >
               {title}
@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     paddingTop: spacing.sm,
   },
+  narrowLabel: { letterSpacing: -0.4 },
   narrowPill: { width: 44 },
   pill: {
     alignItems: 'center',

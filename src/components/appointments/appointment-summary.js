@@ -1,9 +1,10 @@
 import moment from 'moment';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Chip, Row, Stack, Text } from '..';
 import { formatShortStart, formatStart, isAppointmentOpen } from '../../domain/appointments';
 import { formatFullDate } from '../../domain/dates';
+import { useLayout } from '../../hooks/use-layout';
 import { t } from '../../i18n';
 import { colors, radii, spacing } from '../../theme';
 
@@ -60,7 +61,7 @@ export function describeAppointment({ clinicianName, mode, start, status }, now)
 /** Date tile, time, clinician, mode and status. `isDetailed` adds the length; `children` follow the chips. */
 export function AppointmentSummary({ appointment, children, isDetailed = false, now, style, trailing }) {
   const { clinicianName: name, durationMin, mode, start, status } = appointment;
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useLayout();
   const isOpen = isAppointmentOpen(appointment);
 
   return (

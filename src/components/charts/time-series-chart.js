@@ -1,10 +1,11 @@
 import moment from 'moment';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { findNearestIndex } from '../../domain/chart-geometry';
 import { computeChartLayout } from '../../domain/chart-layout';
+import { useLayout } from '../../hooks/use-layout';
 import { useNow } from '../../hooks/use-now';
 import { t } from '../../i18n';
 import { colors, radii, spacing } from '../../theme';
@@ -54,7 +55,7 @@ export function TimeSeriesChart({
   ...timeAxis
 }) {
   const now = useNow();
-  const textScale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
+  const textScale = Math.min(useLayout().fontScale, MAX_TEXT_SCALE);
   const [width, setWidth] = useState(0);
   const [selection, setSelection] = useState(null);
   const { from = points[0]?.time ?? now, to = points.at(-1)?.time ?? now } = timeAxis;

@@ -1,7 +1,6 @@
-import { useWindowDimensions } from 'react-native';
-
 import { Card, ProgressRing, Row, Stack, Text } from '..';
 import { computeProgress, getRecoveryDay } from '../../domain/recovery';
+import { useLayout } from '../../hooks/use-layout';
 import { t } from '../../i18n';
 import { describeCompletion, describeDay } from './descriptions';
 
@@ -9,7 +8,7 @@ import { describeCompletion, describeDay } from './descriptions';
 const MIN_TEXT_WIDTH = 140;
 
 export function PlanSummary({ children, now, plan }) {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useLayout();
 
   return (
     <Card gap="md">

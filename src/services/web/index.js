@@ -1,3 +1,4 @@
+import { DEFAULT_ROOT_FONT_SIZE } from '../../theme/scalable-text';
 import { appState } from '../app-state';
 import { plainKeyboard } from '../plain-keyboard';
 import { createBrowserPersistence } from './browser-persistence';
@@ -16,6 +17,10 @@ function captureFocus() {
   return () => element.focus({ preventScroll: true });
 }
 
+function getFontScale() {
+  return parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_ROOT_FONT_SIZE;
+}
+
 /** The clinician view has no reminders or push, so it has no notification services. */
 export function createWebServices() {
   return {
@@ -24,6 +29,7 @@ export function createWebServices() {
     captureFocus,
     DateTimeInput,
     keyboard: plainKeyboard,
+    getFontScale,
     network,
     persistence: createBrowserPersistence(),
     printText,
