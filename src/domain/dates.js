@@ -70,6 +70,18 @@ export function formatDayAndTime(date, now) {
   return `${formatRelativeDay(date, now)}, ${formatTime(date)}`;
 }
 
+/** A relative day inside a sentence: "today" and "tomorrow" lose their capital, and a weekday or month keeps it. */
+export function formatInlineDay(date, now) {
+  const text = formatRelativeDay(date, now);
+
+  return countDaysBetween(now, date) in RELATIVE_DAY_KEYS ? text.toLowerCase() : text;
+}
+
+/** "yesterday, 8:05am" or "Monday 8 March, 8:05am", for use inside a sentence. */
+export function formatInlineDayAndTime(date, now) {
+  return `${formatInlineDay(date, now)}, ${formatTime(date)}`;
+}
+
 /** "just now", "12 minutes ago" */
 export function formatTimeAgo(date, now) {
   return moment(now).diff(date) < MINUTE_MS ? t('common.justNow') : moment(date).from(now);

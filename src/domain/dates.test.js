@@ -1,4 +1,4 @@
-import { countDaysBetween, formatDayAndTime, formatTime } from './dates';
+import { countDaysBetween, formatDayAndTime, formatInlineDayAndTime, formatTime } from './dates';
 
 const NOW = '2027-03-10T09:00:00Z';
 
@@ -10,6 +10,13 @@ test.each([
   ['2026-12-25T08:20:00Z', '25 December 2026, 8:20am'],
 ])('formats %s as %j', (instant, expectedText) => {
   expect(formatDayAndTime(instant, NOW)).toBe(expectedText);
+});
+
+test.each([
+  ['2027-03-09T19:40:00Z', 'yesterday, 7:40pm'],
+  ['2027-03-13T08:10:00Z', 'Saturday 13 March, 8:10am'],
+])('formats %s inside a sentence as %j', (instant, expectedText) => {
+  expect(formatInlineDayAndTime(instant, NOW)).toBe(expectedText);
 });
 
 test('omits the minutes on the hour', () => {

@@ -1,4 +1,4 @@
-import { countDaysBetween, formatDayAndTime, HOUR_MS } from './dates';
+import { HOUR_MS } from './dates';
 import { isFlagged } from './readings';
 
 export const THRESHOLD_NAMES = ['lowAlert', 'highAlert', 'diastolicLowAlert', 'diastolicHighAlert'];
@@ -6,13 +6,6 @@ export const THRESHOLD_NAMES = ['lowAlert', 'highAlert', 'diastolicLowAlert', 'd
 /** Whether a reading reached the server so long after it was taken that a clinician must see both times. */
 export function isReceivedLate({ syncedAt, takenAt }) {
   return Date.parse(syncedAt) - Date.parse(takenAt) > HOUR_MS;
-}
-
-/** "yesterday, 8:05am" or "Monday 8 March, 8:05am", for use inside a sentence. */
-export function formatInlineDayAndTime(date, now) {
-  const text = formatDayAndTime(date, now);
-
-  return countDaysBetween(date, now) <= 1 ? text.toLowerCase() : text;
 }
 
 function needsReview(reading) {

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { Button, Chip, ListRow, Row } from '..';
-import { countDaysBetween, formatRelativeDay } from '../../domain/dates';
-import { formatInlineDay } from '../../domain/inline-day';
+import { countDaysBetween, formatInlineDay, formatRelativeDay } from '../../domain/dates';
 import { useLayout } from '../../hooks/use-layout';
 import { t } from '../../i18n';
 import { ROUTES } from '../../navigation/routes';

@@ -1,5 +1,4 @@
-import { countDaysBetween, formatTime } from '../../domain/dates';
-import { formatInlineDay } from '../../domain/inline-day';
+import { countDaysBetween, formatInlineDay, formatTime } from '../../domain/dates';
 import { countAnswers, isAnswered, isChoiceKind } from '../../domain/questionnaires';
 import { t } from '../../i18n';
 

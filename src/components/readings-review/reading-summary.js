@@ -1,6 +1,6 @@
 import { Row, Stack, Text } from '..';
-import { formatDayAndTime } from '../../domain/dates';
-import { formatInlineDayAndTime, isReceivedLate } from '../../domain/reading-review';
+import { formatDayAndTime, formatInlineDayAndTime } from '../../domain/dates';
+import { isReceivedLate } from '../../domain/reading-review';
 import { useNow } from '../../hooks/use-now';
 import { t } from '../../i18n';
 import { ReadingValue } from '../monitoring/reading-value';

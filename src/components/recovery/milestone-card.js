@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, Card, Chip, Icon, Row, Stack, Text, Touchable } from '..';
-import { addDays, formatRelativeDay } from '../../domain/dates';
-import { formatInlineDay } from '../../domain/inline-day';
+import { addDays, formatInlineDay, formatRelativeDay } from '../../domain/dates';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { describeDay } from './descriptions';

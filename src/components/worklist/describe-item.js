@@ -1,5 +1,5 @@
-import { formatDate, formatDay, formatTime, formatTimeAgo } from '../../domain/dates';
-import { formatInlineDayAndTime, isReceivedLate } from '../../domain/reading-review';
+import { formatDate, formatDay, formatInlineDayAndTime, formatTime, formatTimeAgo } from '../../domain/dates';
+import { isReceivedLate } from '../../domain/reading-review';
 import { formatReadingWithUnit } from '../../domain/readings';
 import { t } from '../../i18n';
 import { ROUTES } from '../../navigation/routes';
