@@ -4344,6 +4344,7 @@ components:
     Email:
       type: string
       maxLength: 254
+      pattern: ^[^\x00]*$
     Phone:
       type: string
       maxLength: 40

@@ -52,7 +52,7 @@ paths:
       responses:
         '200': *user
 schemas:
-  Email: { type: string, maxLength: 254 }
+  Email: { type: string, maxLength: 254, pattern: '^[^\x00]*$' }
   Phone: { type: string, maxLength: 40, nullable: true }
   UserStatus: { type: string, enum: [invited, active, revoked] }
   CareTeam:

@@ -16,6 +16,7 @@ import { getBodySchema, listInputs, replaceInput } from '../support/operations/i
 import { setUpTestServer } from '../support/test-server.js';
 import { listHostileValues, OVERFLOWING_NUMBER } from './hostile-values.js';
 
+// For a deeper search: PROPERTY_SEED=1 PROPERTY_RUNS_PER_INPUT=60 npx vitest run test/contract --testTimeout=300000
 const SEED = Number(process.env.PROPERTY_SEED ?? 2027);
 const RUNS_PER_INPUT = Number(process.env.PROPERTY_RUNS_PER_INPUT ?? 2);
 
@@ -102,4 +103,9 @@ test.each([
   );
 
   expect(response.status).toBe(expectedStatus);
+});
+
+// This operation answers before it queries, so PostgreSQL's own refusal would only reach the error log.
+test('a reset request for an email that contains U+0000 is refused', async () => {
+  expect((await server.api.post('/auth/forgot-password', { email: 'a\u0000@example.org' })).status).toBe(400);
 });
