@@ -56,10 +56,6 @@ export function listReadingsAsJson(database, actor, patientId, query) {
   return queryPageJson(database, { itemColumns, keyColumns, rows, tableAlias: sql`readings` }, query);
 }
 
-export async function listReadings(database, actor, patientId, query) {
-  return JSON.parse(await listReadingsAsJson(database, actor, patientId, query));
-}
-
 /** The latest readings of each of the patient's assignments, newest first, without those entered in error. */
 export function listRecentReadings(database, actor, patientId) {
   return database.queryRows(sql`

@@ -82,14 +82,19 @@ export function createReadingRoutes({ clock, database, events }) {
       const now = clock.now();
       const storedReading = await findReading(database, actor, readingId);
       const patient = await authorizePatientAccess(database, actor, storedReading?.patientId);
+      const markedReading = await database.runTransaction(async (transaction) => {
+        const reading = await markReadingInError(transaction, actor, { now, readingId, reason: body.reason.trim() });
 
-      await database.runTransaction(async (transaction) => {
-        if (await markReadingInError(transaction, actor, { now, readingId, reason: body.reason.trim() })) {
+        if (reading) {
           await recordAuditEvent(transaction, { action: 'readings.corrected', actor, now, patientId: patient.id });
         }
+        return reading;
       });
-      events.publishToRecord(patient, { readingId: storedReading.id, type: 'reading.updated' });
-      response.json(await findReading(database, actor, readingId));
+
+      if (markedReading) {
+        events.publishToRecord(patient, { readingId: markedReading.id, type: 'reading.updated' });
+      }
+      response.json(markedReading ?? (await findReading(database, actor, readingId)));
     },
   };
 }

@@ -67,6 +67,15 @@ test('sends no event for a refused reading', async () => {
   expect(await collectEvents([clinician], () => postReading(patient, reading))).toEqual([[]]);
 });
 
+test('sends no event for a repeated entered-in-error mark', async () => {
+  const group = await createMonitoredPatient(server);
+  const reading = await saveReading(group);
+
+  await markReadingInError(group.patient, reading);
+
+  expect(await collectEvents([group.clinician], () => markReadingInError(group.patient, reading))).toEqual([[]]);
+});
+
 test('tells the patient of a review, a correction and a changed assignment by id alone', async () => {
   const group = await createMonitoredPatient(server);
   const reading = await saveReading(group);
