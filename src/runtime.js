@@ -83,7 +83,7 @@ export function createRuntime(services) {
       network.subscribe(handleConnectivityHint),
       appState.subscribe((state) => (state === 'active' ? synchronize() : cache.flush())),
       realtime.subscribe((frame) => frame.type === 'authenticated' && synchronize()),
-      realtime.subscribe(createEventInvalidator(dispatch)),
+      realtime.subscribe(createEventInvalidator(store)),
     ];
 
     session.start();

@@ -1,7 +1,9 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { describeError, isConnectionError } from '../errors/request-error';
 import { t } from '../i18n';
+import { selectIsOffline } from '../store/connection-slice';
 import { colors, sizes, spacing } from '../theme';
 import { IconCircle } from './avatar';
 import { Button } from './button';
@@ -48,9 +50,11 @@ export function ErrorState({ error, onRetry }) {
   );
 }
 
-/** The offline banner and the live status already report a lost connection, so this covers the other failures. */
+/** While the app is offline, the banner and the live status already report a connection error. */
 export function RefreshErrorNotice({ query }) {
-  return query?.isError && !isConnectionError(query.error) ? (
+  const isOffline = useSelector(selectIsOffline);
+
+  return query?.isError && !(isOffline && isConnectionError(query.error)) ? (
     <Notice message={t('common.errors.refreshFailed')} tone="neutral">
       <Button isCompact label={t('common.retry')} variant="link" onPress={query.refetch} />
     </Notice>

@@ -63,6 +63,11 @@ export const selectHasReadings = (state) => state.cache.monitoring.hasReadings;
 export const selectUnseenFlagIds = (state) => state.cache.monitoring.unseenFlagIds;
 export const selectPendingReadingItems = createPendingItemsSelector(READING_KIND);
 
+/** Whether the reading is in the queue or the cache. */
+export const selectIsReadingOnPhone = (state, readingId) =>
+  selectPendingReadingItems(state).some(({ request }) => request.body.id === readingId) ||
+  selectStoredReadings(state).some(({ id }) => id === readingId);
+
 /** The arguments of `buildMeasure`. */
 export const selectReadingSources = createSelector(
   [selectStoredReadings, selectPendingReadingItems, selectFailedItems, createPendingItemsSelector(ERROR_MARK_KIND)],

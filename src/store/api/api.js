@@ -1,5 +1,6 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
 
+import { isRetryable } from '../../errors/request-error';
 import { selectSentCount } from '../queue-slice';
 import { TOPICS } from './tags';
 
@@ -37,7 +38,19 @@ async function runBaseQuery(request, { extra: { sendRequest }, getState, type })
   }
 }
 
-export const api = createApi({ baseQuery: runBaseQuery, endpoints: () => ({}), tagTypes: TOPICS });
+export const api = createApi({
+  baseQuery: runBaseQuery,
+  endpoints: () => ({}),
+  // The default holds back every refetch, including the worklist's, while any one request is pending.
+  invalidationBehavior: 'immediately',
+  tagTypes: TOPICS,
+});
+
+export function selectHasRetryableQueryError(state) {
+  return Object.values(state[api.reducerPath].queries).some(
+    ({ error, status }) => status === 'rejected' && isRetryable(error),
+  );
+}
 
 /** Options for `build.infiniteQuery` over a `{ items, nextCursor }` list. */
 export function buildPagedQuery(buildRequest) {
