@@ -35,3 +35,22 @@ body,
 #root {
   display: flex;
 }
+
+/* Two colours, so that the ring shows on light and dark backgrounds. A valid text input has its own. */
+#root :focus-visible:where(:not(input, textarea, [tabindex='-1']), [type^='date']),
+#root :has(> :is(input:not([type^='date']), textarea):focus-visible[aria-invalid='true']) {
+  box-shadow: 0 0 0 2px var(--focus-ring-gap);
+  outline: 2px solid var(--focus-ring);
+  outline-offset: 2px;
+}
+
+/* A ring outside a tab or a scrolling region would be clipped. */
+#root :focus-visible:is([role='tab'], div[tabindex='0']:not([role])) {
+  box-shadow: none;
+  outline-offset: -2px;
+}
+
+/* A screen, dialog or field that was given the focus is not a control. */
+#root [tabindex='-1']:focus-visible {
+  outline: none;
+}

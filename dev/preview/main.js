@@ -16,7 +16,7 @@ const { fakes, services } = createFakeDevice(
       keyValueStorage: createLocalStorage('storage:'),
       secureStorage: createLocalStorage('keychain:'),
     }),
-    usesAddresses: false,
+    hasDeepLinks: false,
   },
   localStorage,
 );

@@ -56,7 +56,7 @@ export function createFakePhone(server) {
           keyboard: plainKeyboard,
           network,
           persistence,
-          usesAddresses: false,
+          hasDeepLinks: false,
         },
         deviceState,
       );

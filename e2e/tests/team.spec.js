@@ -42,7 +42,8 @@ test("a new team's phone number and hours reach the patient's Help", async ({ op
   const phone = await openPhone(await server.createPatient(team));
   await phone.getByRole('button', { name: 'Help' }).click();
 
-  await expect(getVisibleText(phone, '020 7946 0999 · Every day, 8am to 8pm')).toBeVisible();
+  await expect(getVisibleText(phone, '020 7946 0999')).toBeVisible();
+  await expect(getVisibleText(phone, 'Every day, 8am to 8pm')).toBeVisible();
 });
 
 test("a transferred patient leaves the admin's list", async ({ openTablet, server }) => {

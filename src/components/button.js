@@ -71,10 +71,11 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     maxWidth: '100%',
     minHeight: sizes.button,
+    minWidth: 96,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  compact: { minHeight: sizes.touchTarget },
+  compact: { minHeight: sizes.touchTarget, minWidth: 72 },
   iconButton: {
     alignItems: 'center',
     borderRadius: radii.round,
@@ -82,5 +83,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     width: sizes.touchTarget,
   },
-  link: { alignSelf: 'flex-start', borderWidth: 0, minHeight: sizes.touchTarget, paddingHorizontal: 0 },
+  link: {
+    alignSelf: 'flex-start',
+    borderWidth: 0,
+    justifyContent: 'flex-start',
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    paddingHorizontal: 0,
+  },
 });

@@ -22,9 +22,16 @@ export function CareTeamContact() {
           // A tablet without a dialler rejects the URL; the number is shown below.
           onPress={() => Linking.openURL(buildPhoneUrl(phone)).catch(() => {})}
         />
-        <Text selectable align="center" variant="detail">
-          {[phone, monitoringHours].filter(Boolean).join(' · ')}
-        </Text>
+        <Stack>
+          <Text selectable align="center" variant="label">
+            {phone}
+          </Text>
+          {monitoringHours ? (
+            <Text align="center" variant="detail">
+              {monitoringHours}
+            </Text>
+          ) : null}
+        </Stack>
       </Stack>
     ));
 }

@@ -1,6 +1,7 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { useFieldFocus } from '../hooks/use-field-focus';
 import { colors, radii, sizes, spacing } from '../theme';
 import { Field } from './field';
 import { Icon } from './icon';
@@ -57,6 +58,7 @@ export function OptionRow({
 /** A form field of `options` (`[{ value, label, description?, icon?, disabled? }]`); an array with `isMultiple`. */
 export function ChoiceField({ control, hint, isInline = false, isMultiple = false, label, name, onChange, options }) {
   const { field, fieldState } = useController({ control, name });
+  const focusProps = useFieldFocus(field);
   const Group = isInline ? Row : Stack;
   const isSelected = (value) => (isMultiple ? field.value.includes(value) : field.value === value);
 
@@ -69,7 +71,7 @@ export function ChoiceField({ control, hint, isInline = false, isMultiple = fals
   }
 
   return (
-    <Field error={fieldState.error?.message} hint={hint} label={label}>
+    <Field error={fieldState.error?.message} hint={hint} label={label} {...focusProps}>
       <Group
         aria-label={label}
         gap="sm"

@@ -2,6 +2,7 @@ import { useController, useWatch } from 'react-hook-form';
 
 import { formatFullDate } from '../domain/dates';
 import { parseDate } from '../domain/parse-date';
+import { useFieldFocus } from '../hooks/use-field-focus';
 import { useServices } from '../hooks/use-runtime';
 import { Field } from './field';
 import { TextField } from './text-field';
@@ -10,9 +11,10 @@ import { TextField } from './text-field';
 export function DateTimeField({ control, hint, label, mode = 'datetime', name, style, ...limits }) {
   const { DateTimeInput } = useServices();
   const { field, fieldState } = useController({ control, name });
+  const focusProps = useFieldFocus(field);
 
   return (
-    <Field error={fieldState.error?.message} hint={hint} label={label} style={style}>
+    <Field error={fieldState.error?.message} hint={hint} label={label} style={style} {...focusProps}>
       <DateTimeInput label={label} mode={mode} value={field.value} onChange={field.onChange} {...limits} />
     </Field>
   );

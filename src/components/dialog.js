@@ -1,29 +1,31 @@
-import { createContext, useContext, useEffect, useEffectEvent, useRef } from 'react';
+import { useContext, useEffect, useEffectEvent, useId, useRef } from 'react';
 import { AccessibilityInfo, BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DialogRegistryContext } from '../hooks/use-dialog-registry';
+import { ScrollViewRefContext } from '../hooks/use-field-focus';
 import { useServices } from '../hooks/use-runtime';
 import { colors, radii, shadows, sizes, spacing } from '../theme';
 import { Row } from './layout';
 import { Text } from './text';
 
-/** `registerDialog()` marks the screens behind a dialog as inert until the function it returns is called. */
-export const DialogRegistryContext = createContext(null);
-
-function DialogSurface({ actions, children, onDismiss, title, width = sizes.narrowWidth }) {
+function DialogSurface({ actions, children, id, onDismiss, title, width = sizes.narrowWidth }) {
   const { keyboard } = useServices();
   const insets = useSafeAreaInsets();
+  const { dialogIds } = useContext(DialogRegistryContext);
+  const isCovered = dialogIds.slice(0, -1).includes(id);
+  const scrollViewRef = useRef(null);
   const surfaceRef = useRef(null);
   const titleRef = useRef(null);
   const dismiss = useEffectEvent(onDismiss);
 
   // On a phone `focus` does nothing for a view, and the screen reader has a focus of its own.
   function focusDialog() {
-    if (Platform.OS === 'web') {
-      surfaceRef.current.focus();
-    } else {
+    if (Platform.OS !== 'web') {
       AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+    } else if (!surfaceRef.current.matches(':focus-within')) {
+      surfaceRef.current.focus();
     }
   }
 
@@ -49,7 +51,9 @@ function DialogSurface({ actions, children, onDismiss, title, width = sizes.narr
         <View
           ref={surfaceRef}
           aria-modal
+          aria-hidden={isCovered}
           aria-label={title}
+          inert={isCovered}
           role="dialog"
           style={[styles.surface, { maxWidth: width }]}
           tabIndex={-1}
@@ -57,6 +61,7 @@ function DialogSurface({ actions, children, onDismiss, title, width = sizes.narr
           onKeyUp={(event) => event.key === 'Escape' && onDismiss()}
         >
           <keyboard.ResizableScrollView
+            ref={scrollViewRef}
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
             style={styles.scrollView}
@@ -65,7 +70,7 @@ function DialogSurface({ actions, children, onDismiss, title, width = sizes.narr
             <Text ref={titleRef} headingLevel={2} variant="heading">
               {title}
             </Text>
-            {children}
+            <ScrollViewRefContext value={scrollViewRef}>{children}</ScrollViewRefContext>
           </keyboard.ResizableScrollView>
           <Row wrap gap="sm" justify="flex-end" style={styles.actions}>
             {actions}
@@ -78,13 +83,14 @@ function DialogSurface({ actions, children, onDismiss, title, width = sizes.narr
 
 /** A modal dialog, open while it is mounted. Its content is outside the navigator, so it cannot call `useNavigation`. */
 export function Dialog(props) {
-  const registerDialog = useContext(DialogRegistryContext);
+  const { registerDialog } = useContext(DialogRegistryContext);
+  const id = useId();
 
-  useEffect(registerDialog, [registerDialog]);
+  useEffect(() => registerDialog(id), [id, registerDialog]);
 
   return (
     <Portal>
-      <DialogSurface {...props} />
+      <DialogSurface id={id} {...props} />
     </Portal>
   );
 }

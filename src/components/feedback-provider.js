@@ -1,18 +1,14 @@
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { Portal, Snackbar } from 'react-native-paper';
+import { useMemo, useState } from 'react';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
 
+import { DialogRegistryContext, useDialogRegistry } from '../hooks/use-dialog-registry';
 import { FeedbackContext } from '../hooks/use-feedback';
-import { useServices } from '../hooks/use-runtime';
 import { t } from '../i18n';
-import { radii, sizes } from '../theme';
 import { Button } from './button';
-import { Dialog, DialogRegistryContext } from './dialog';
+import { Dialog } from './dialog';
 import { Text } from './text';
-
-const TOAST_DURATION_MS = 3_500;
-// Clears a footer or the tab bar.
-const TOAST_BOTTOM_OFFSET = 76;
+import { Toast } from './toast';
 
 function ConfirmDialog({ onAnswer, request }) {
   const {
@@ -38,38 +34,21 @@ function ConfirmDialog({ onAnswer, request }) {
   );
 }
 
-function useDialogRegistry() {
-  const { captureFocus } = useServices();
-  const [dialogCount, setDialogCount] = useState(0);
-  const restoreFocusRef = useRef(null);
-
-  const registerDialog = useCallback(() => {
-    restoreFocusRef.current ??= captureFocus?.();
-    setDialogCount((count) => count + 1);
-    return () => setDialogCount((count) => count - 1);
-  }, [captureFocus]);
-
-  useEffect(() => {
-    if (dialogCount === 0) {
-      restoreFocusRef.current?.();
-      restoreFocusRef.current = null;
-    }
-  }, [dialogCount]);
-
-  return { hasOpenDialog: dialogCount > 0, registerDialog };
-}
-
 /** Hosts dialogs and toasts above `children`, and provides `useFeedback`. */
 export function FeedbackProvider({ children }) {
-  const { hasOpenDialog, registerDialog } = useDialogRegistry();
+  const dialogRegistry = useDialogRegistry();
   const [requests, setRequests] = useState([]);
   const [toast, setToast] = useState(null);
   const [request] = requests;
+  const hasOpenDialog = dialogRegistry.dialogIds.length > 0;
 
   const feedback = useMemo(
     () => ({
       confirm(options) {
-        Keyboard.dismiss();
+        // In a browser this would lose the focus that the dialog returns to.
+        if (Platform.OS !== 'web') {
+          Keyboard.dismiss();
+        }
         return new Promise((resolve) =>
           setRequests((pendingRequests) => [...pendingRequests, { ...options, resolve }]),
         );
@@ -86,42 +65,17 @@ export function FeedbackProvider({ children }) {
 
   return (
     <FeedbackContext value={feedback}>
-      <DialogRegistryContext value={registerDialog}>
+      <DialogRegistryContext value={dialogRegistry}>
         <Portal.Host>
           <View aria-hidden={hasOpenDialog} inert={hasOpenDialog} style={styles.content}>
             {children}
           </View>
           {request ? <ConfirmDialog request={request} onAnswer={answerRequest} /> : null}
         </Portal.Host>
-        {toast ? (
-          <View style={styles.toastLayer}>
-            <Snackbar
-              key={toast.id}
-              visible
-              duration={TOAST_DURATION_MS}
-              style={styles.toast}
-              onDismiss={() => setToast(null)}
-            >
-              <Text color="onPrimary" variant="detail">
-                {toast.message}
-              </Text>
-            </Snackbar>
-          </View>
-        ) : null}
+        {toast ? <Toast key={toast.id} message={toast.message} onDismiss={() => setToast(null)} /> : null}
       </DialogRegistryContext>
     </FeedbackContext>
   );
 }
 
-const styles = StyleSheet.create({
-  content: { flex: 1 },
-  toast: { borderRadius: radii.field },
-  toastLayer: {
-    alignSelf: 'center',
-    bottom: TOAST_BOTTOM_OFFSET,
-    maxWidth: sizes.narrowWidth,
-    pointerEvents: 'none',
-    position: 'absolute',
-    width: '100%',
-  },
-});
+const styles = StyleSheet.create({ content: { flex: 1 } });

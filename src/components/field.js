@@ -1,10 +1,13 @@
-import { useEffect } from 'react';
+import { createContext, useEffect } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 import { t } from '../i18n';
 import { Icon } from './icon';
 import { Row, Stack } from './layout';
 import { Text } from './text';
+
+/** The function that Enter calls in a one-line field, where the enclosing form has one. */
+export const ImplicitSubmitContext = createContext(undefined);
 
 export function FieldError({ message }) {
   // iOS has no live regions.
@@ -29,9 +32,9 @@ export function formatFieldLabel(label, isOptional) {
 }
 
 /** A label above a control, with its error or hint below. */
-export function Field({ children, error, hint, label, style }) {
+export function Field({ children, error, hint, label, ...props }) {
   return (
-    <Stack gap="sm" style={style}>
+    <Stack gap="sm" {...props}>
       {label ? <Text variant="label">{label}</Text> : null}
       {children}
       <FieldError message={error} />

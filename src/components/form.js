@@ -1,15 +1,17 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useFormState } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { describeError, isRetryable } from '../errors/request-error';
 import { useFeedback } from '../hooks/use-feedback';
 import { useLayout } from '../hooks/use-layout';
+import { useUnloadWarning } from '../hooks/use-unload-warning';
 import { t } from '../i18n';
 import { sizes, spacing } from '../theme';
 import { Button } from './button';
 import { Card } from './card';
 import { Dialog } from './dialog';
+import { ImplicitSubmitContext } from './field';
 import { Row, Stack } from './layout';
 import { Notice } from './notice';
 import { Screen } from './screen';
@@ -28,6 +30,9 @@ function useConfirmDiscard() {
       title: t('common.form.discardTitle'),
     });
 }
+
+// Enter submits a form in a browser. On a phone it would save before the optional fields were reached.
+const getImplicitSubmit = (form) => (Platform.OS === 'web' ? form.submit : undefined);
 
 export function FormError({ form: { submit, submitError } }) {
   return submitError ? (
@@ -64,6 +69,7 @@ export function FormScreen({
     <SubmitButton form={form} label={submitLabel} style={isClinician ? styles.clinicianSubmit : null} />
   );
 
+  useUnloadWarning(isDirty);
   usePreventRemove(isDirty, async ({ data }) => {
     if (form.isSaved() || (await confirmDiscard())) {
       navigation.dispatch(data.action);
@@ -87,7 +93,9 @@ export function FormScreen({
   return (
     <Screen isPlain bodyProps={{ canRefresh: false }} footer={footer} {...screenProps}>
       <Container gap="lg" style={isClinician && hasCard ? [styles.card, { maxWidth }] : null}>
-        {children}
+        <ImplicitSubmitContext value={isClinician && hasCard ? getImplicitSubmit(form) : undefined}>
+          {children}
+        </ImplicitSubmitContext>
       </Container>
     </Screen>
   );
@@ -97,6 +105,8 @@ export function FormScreen({
 export function FormDialog({ children, form, isDestructive = false, onClose, submitLabel, ...dialogProps }) {
   const { isDirty } = useFormState({ control: form.control });
   const confirmDiscard = useConfirmDiscard();
+
+  useUnloadWarning(isDirty);
 
   async function dismiss() {
     if (!isDirty || (await confirmDiscard())) {
@@ -113,7 +123,7 @@ export function FormDialog({ children, form, isDestructive = false, onClose, sub
 
   return (
     <Dialog actions={actions} onDismiss={dismiss} {...dialogProps}>
-      {children}
+      <ImplicitSubmitContext value={getImplicitSubmit(form)}>{children}</ImplicitSubmitContext>
       <FormError form={form} />
     </Dialog>
   );

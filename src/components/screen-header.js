@@ -49,6 +49,7 @@ export function PatientHeader({ actions, hasHelp = true, isTab, onBack, title })
       <Text
         color="onPrimary"
         headingLevel={1}
+        maxFontSizeMultiplier={isTab ? 1.2 : 1.3}
         numberOfLines={2}
         style={styles.title}
         variant={isTab ? 'title' : 'heading'}

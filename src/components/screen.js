@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ScrollViewRefContext } from '../hooks/use-field-focus';
 import { useLayout } from '../hooks/use-layout';
 import { useRefreshControl } from '../hooks/use-refresh-control';
 import { useServices } from '../hooks/use-runtime';
@@ -12,21 +13,24 @@ import { ClinicianHeader, PatientHeader } from './screen-header';
 const CARET_CLEARANCE = 56;
 
 /** Scrolling content with the gutter, a gap between its children and pull to refresh. */
-export function ScrollBody({ canRefresh = true, children, ScrollComponent = ScrollView, style, ...props }) {
+export function ScrollBody({ canRefresh = true, children, ref, ScrollComponent = ScrollView, style, ...props }) {
   const { gutter, isClinician } = useLayout();
   const refreshControl = useRefreshControl();
+  const ownRef = useRef(null);
+  const scrollViewRef = ref ?? ownRef;
   const roleStyle = isClinician ? styles.clinicianBody : styles.centered;
   const padding = { paddingBottom: gutter, paddingHorizontal: gutter, paddingTop: isClinician ? 0 : gutter };
 
   return (
     <ScrollComponent
+      ref={scrollViewRef}
       contentContainerStyle={[styles.body, padding, roleStyle, style]}
       keyboardShouldPersistTaps="handled"
       refreshControl={canRefresh ? refreshControl : undefined}
       tabIndex={0}
       {...props}
     >
-      {children}
+      <ScrollViewRefContext value={scrollViewRef}>{children}</ScrollViewRefContext>
     </ScrollComponent>
   );
 }

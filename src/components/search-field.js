@@ -35,6 +35,7 @@ export function SearchField({ label, onChangeText, style, value, ...props }) {
         }
         value={value}
         onChangeText={onChangeText}
+        onSubmitEditing={undefined}
         {...props}
       />
     </View>

@@ -52,6 +52,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.neutralContainer,
     borderRadius: radii.button,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    maxWidth: '100%',
     padding: spacing.xs,
   },
   segment: {
@@ -70,6 +72,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 3,
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
   },
-  tabs: { flexDirection: 'row', gap: spacing.xl },
+  tabs: { flexDirection: 'row', gap: spacing.sm },
 });

@@ -1,16 +1,22 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { TextInput as NativeTextInput, StyleSheet, View } from 'react-native';
+import { TextInput as NativeTextInput, Platform, StyleSheet, View } from 'react-native';
 
 import { t } from '../i18n';
 import { colors, radii, sizes, spacing, typography } from '../theme';
+import { buildScalableTextStyle } from '../theme/scalable-text';
 import { IconButton } from './button';
-import { Field, formatFieldLabel } from './field';
+import { Field, formatFieldLabel, ImplicitSubmitContext } from './field';
 import { Text } from './text';
 
 /** The outlined input alone. `isLarge` is the centred input of a reading's value. */
 export function TextInput({ hasError, isLarge, label, leading, minHeight, onBlur, trailing, ...props }) {
   const [isFocused, setIsFocused] = useState(false);
+  const submitForm = useContext(ImplicitSubmitContext);
+  const maxScale = isLarge ? 1.2 : 2;
+  const { fontSize } = buildScalableTextStyle(typography[isLarge ? 'inputValue' : 'body'], maxScale) ?? {};
+  // Losing the focus closes a phone's keyboard, but leaves a browser's user nowhere.
+  const keepsFocusOnEnter = !props.multiline && (Platform.OS === 'web' || props.enterKeyHint === 'next');
 
   return (
     <View style={[styles.frame, (isFocused || hasError) && styles.emphasizedFrame, hasError && styles.errorFrame]}>
@@ -18,19 +24,22 @@ export function TextInput({ hasError, isLarge, label, leading, minHeight, onBlur
       <NativeTextInput
         aria-invalid={hasError}
         aria-label={label}
-        maxFontSizeMultiplier={isLarge ? 1.2 : 2}
+        maxFontSizeMultiplier={maxScale}
         placeholderTextColor={colors.textSecondary}
         style={[
           styles.input,
           isLarge && styles.largeInput,
           props.multiline && styles.multilineInput,
+          fontSize && { fontSize },
           minHeight && { minHeight },
         ]}
+        submitBehavior={keepsFocusOnEnter ? 'submit' : undefined}
         onBlur={() => {
           setIsFocused(false);
           onBlur?.();
         }}
         onFocus={() => setIsFocused(true)}
+        onSubmitEditing={submitForm}
         {...props}
       />
       {trailing}

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { useEffect, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 const Stack = createStackNavigator();
@@ -12,9 +13,33 @@ const STACK_OPTIONS = {
   ...(Platform.OS === 'web' ? { animation: 'none' } : null),
 };
 
-// A browser keeps a covered screen in the page, where the keyboard could still reach it.
+/**
+ * A browser keeps a covered screen in the page, where the keyboard could still reach it. It also leaves the keyboard
+ * focus behind, so a screen takes it when shown, and on return gives it to the control that had it.
+ */
 function WebScene({ children }) {
-  return <View style={[styles.scene, !useIsFocused() && styles.coveredScene]}>{children}</View>;
+  const isFocused = useIsFocused();
+  const sceneRef = useRef(null);
+  const lastControlRef = useRef(null);
+
+  useEffect(() => {
+    if (isFocused) {
+      (lastControlRef.current?.isConnected ? lastControlRef : sceneRef).current.focus({ preventScroll: true });
+    }
+  }, [isFocused]);
+
+  return (
+    <View
+      ref={sceneRef}
+      style={[styles.scene, !isFocused && styles.coveredScene]}
+      tabIndex={-1}
+      onFocus={({ target }) => {
+        lastControlRef.current = target;
+      }}
+    >
+      {children}
+    </View>
+  );
 }
 
 const screenLayout = Platform.OS === 'web' ? ({ children }) => <WebScene>{children}</WebScene> : undefined;

@@ -40,13 +40,13 @@ const NAVIGATION_BY_ROLE = {
 const DOCUMENT_TITLE = { formatter: () => t('common.appName') };
 
 export function RootNavigator() {
-  const { usesAddresses = true } = useServices();
+  const { hasDeepLinks = true } = useServices();
   const { linking, Navigator } = NAVIGATION_BY_ROLE[useUser()?.role ?? 'signedOut'];
 
   return (
     <NavigationContainer
       documentTitle={DOCUMENT_TITLE}
-      linking={usesAddresses ? linking : undefined}
+      linking={hasDeepLinks ? linking : undefined}
       theme={navigationTheme}
     >
       <Navigator />

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useImperativeHandle, useRef } from 'react';
 import { ScrollView, TextInput } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -22,8 +22,10 @@ function AwareScrollView(props) {
  * For use inside an `AvoidingView`, which moves and shrinks it. `KeyboardAwareScrollView` assumes a fixed frame, so
  * there it would scroll too far.
  */
-function ResizableScrollView(props) {
+function ResizableScrollView({ ref, ...props }) {
   const scrollViewRef = useRef(null);
+
+  useImperativeHandle(ref, () => scrollViewRef.current, []);
 
   function scrollToFocusedInput() {
     const scrollView = scrollViewRef.current;

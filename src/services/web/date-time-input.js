@@ -1,6 +1,7 @@
 import moment from 'moment';
 
 import { colors, radii, sizes, spacing, typography } from '../../theme';
+import { buildScalableTextStyle } from '../../theme/scalable-text';
 
 const MODES = {
   date: { format: moment.HTML5_FMT.DATE, type: 'date' },
@@ -37,8 +38,9 @@ const inputStyle = {
   boxSizing: 'border-box',
   color: colors.text,
   fontFamily: typography.body.fontFamily,
-  fontSize: typography.body.fontSize,
+  fontSize: buildScalableTextStyle(typography.body, 2).fontSize,
   minHeight: sizes.button,
-  padding: `0 ${spacing.lg}px`,
+  minWidth: 0,
+  padding: `0 ${spacing.md}px`,
   width: '100%',
 };

@@ -5,17 +5,12 @@ import { createBrowserPersistence } from './browser-persistence';
 import { createCallServices } from './call';
 import { DateTimeInput } from './date-time-input';
 import { createDocumentServices } from './documents';
+import { captureFocus } from './focus';
 import { network } from './network';
 import { printText } from './print-text';
 import { createSecurityServices } from './security';
+import { enableUnloadWarning } from './unload-warning';
 import { VideoPlayer } from './video-player';
-
-/** Returns a function that moves the keyboard focus back to where it is now. */
-function captureFocus() {
-  const element = document.activeElement;
-
-  return () => element.focus({ preventScroll: true });
-}
 
 function getFontScale() {
   return parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_ROOT_FONT_SIZE;
@@ -28,8 +23,9 @@ export function createWebServices() {
     appState,
     captureFocus,
     DateTimeInput,
-    keyboard: plainKeyboard,
+    enableUnloadWarning,
     getFontScale,
+    keyboard: plainKeyboard,
     network,
     persistence: createBrowserPersistence(),
     printText,
