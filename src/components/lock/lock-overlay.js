@@ -25,7 +25,12 @@ export function LockOverlay() {
   // An Android modal is a window of its own, so the back button and a hardware keyboard cannot reach what is behind it.
   // An iOS modal would fail to appear while a picker or share sheet is open.
   return Platform.OS === 'android' ? (
-    <Modal navigationBarTranslucent statusBarTranslucent testID="lock-modal" onRequestClose={isHelpOpen ? closeHelp : BackHandler.exitApp}>
+    <Modal
+      navigationBarTranslucent
+      statusBarTranslucent
+      testID="lock-modal"
+      onRequestClose={isHelpOpen ? closeHelp : BackHandler.exitApp}
+    >
       {content}
     </Modal>
   ) : (
