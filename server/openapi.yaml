@@ -2337,6 +2337,12 @@ paths:
       operationId: getResource
       summary: A resource of the clinician's library, or one assigned to a patient whose record the user can access.
       x-access: user
+      parameters:
+        - name: version
+          in: query
+          description: Gives each version its own address for a client's cache. The response is always the latest.
+          schema:
+            type: integer
       responses:
         "200":
           description: The resource.
@@ -2463,7 +2469,7 @@ paths:
           $ref: "#/components/responses/Error"
     get:
       operationId: listAssignedResources
-      summary: All of the patient's resources with `body`, latest assignment first.
+      summary: All of the patient's resources without `body`, latest assignment first.
       x-access: user
       x-audit: self_management.viewed
       responses:
@@ -2724,7 +2730,7 @@ paths:
       - $ref: "#/components/parameters/PatientId"
     get:
       operationId: listDiaryEntries
-      summary: The symptom diary up to the date `to`, latest first.
+      summary: The symptom diary up to the date `to`, latest first. A clinician also gets the removed entries.
       x-access: user
       x-audit: self_management.viewed
       parameters:
@@ -4206,6 +4212,7 @@ components:
         - teamId
         - title
         - kind
+        - wordCount
         - fileUrl
         - file
         - version
@@ -4224,6 +4231,10 @@ components:
           type: string
           nullable: true
           description: An article's text, or the description of a video or PDF.
+        wordCount:
+          type: integer
+          nullable: true
+          description: Of `body`.
         fileUrl:
           type: string
           nullable: true
@@ -4341,6 +4352,33 @@ components:
           $ref: "#/components/schemas/Instant"
         editedAt:
           $ref: "#/components/schemas/OptionalInstant"
+        removedAt:
+          $ref: "#/components/schemas/OptionalInstant"
+        revisions:
+          type: array
+          description: The last 10 versions before this one, latest first. Like `removedAt`, only for a clinician.
+          items:
+            type: object
+            required:
+              - date
+              - symptoms
+              - severity
+              - text
+              - replacedAt
+            additionalProperties: false
+            properties:
+              date:
+                $ref: "#/components/schemas/CalendarDate"
+              symptoms:
+                type: array
+                items:
+                  type: string
+              severity:
+                type: integer
+              text:
+                type: string
+              replacedAt:
+                $ref: "#/components/schemas/Instant"
     Email:
       type: string
       maxLength: 254

@@ -74,6 +74,22 @@ test('acceptance check 7: scored questionnaire, a double tap submits once, shows
   await expect(getVisibleText(phone, 'Score 13')).toBeVisible();
 });
 
+test('a double tap on the last Continue does not submit', async ({ openPhone, server }) => {
+  const { phone } = await openAssignedQuestionnaire({ openPhone, server }, [{ required: false }], {
+    prepare: (page) => page.clock.install(),
+  });
+  const submitButton = phone.getByRole('button', { name: 'Submit' });
+
+  await phone.getByRole('radio', { exact: true, name: '4' }).click();
+  await phone.clock.pauseAt(await phone.evaluate(() => Date.now() + 10_000));
+  await phone.getByRole('button', { exact: true, name: 'Continue' }).dblclick();
+  await expect(submitButton).toBeDisabled();
+
+  await phone.clock.resume();
+  await expect(submitButton).toBeEnabled();
+  await expect(getVisibleText(phone, 'Check your answers')).toBeVisible();
+});
+
 test('a number is blocked by its own maximum only', async ({ openPhone, server }) => {
   const questions = [{ kind: 'number', max: 5 }, { required: false }, { kind: 'number', max: 100 }];
   const { phone } = await openAssignedQuestionnaire({ openPhone, server }, questions);

@@ -145,7 +145,7 @@ test('an article and a PDF that were never opened are readable after an offline 
 
   const phone = await openPhone(group.patient);
 
-  await phone.waitForFunction(() => Object.keys(localStorage).some((key) => /resource-copies:.*:0$/.test(key)));
+  await phone.waitForFunction(() => Object.keys(localStorage).some((key) => /resource-copies:.*pdf.*:0$/.test(key)));
   await callFake(phone, 'appState', 'setState', 'background');
   await callFake(phone, 'network', 'setOffline', true);
   await openSelfManagement(phone, 'Guides');
@@ -239,13 +239,15 @@ test('an offline diary entry reaches the clinician, and so do its edit and delet
   await phone.getByRole('checkbox', { name: 'Itching' }).click();
   await getButton(phone, 'Save entry').click();
   await expect(getVisibleText(tablet, 'Today · Edited')).toBeVisible();
+  await getButton(tablet, 'Show 1 earlier version').click();
+  await expect(getVisibleText(tablet, 'Swelling, Itching')).toBeVisible();
 
   await getButton(phone, /Swelling/).click();
   await getField(phone, 'Notes').fill('Not mine');
   await getButton(phone, 'Delete entry').click();
   await getButton(phone.getByRole('dialog'), 'Delete entry').click();
   await expect(getVisibleText(phone, 'No diary entries yet')).toBeVisible();
-  await expect(getVisibleText(tablet, 'Entries appear here')).toBeVisible();
+  await expect(getVisibleText(tablet, 'Deleted by the patient')).toBeVisible();
 });
 
 test('refused goal and diary entries are corrected from "Not sent"', async ({ openPhone, server }) => {

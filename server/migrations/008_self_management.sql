@@ -7,6 +7,7 @@ CREATE TABLE resources (
   title text NOT NULL,
   kind text NOT NULL CHECK (kind IN ('article', 'video', 'pdf')),
   body text CHECK (body IS NOT NULL OR kind <> 'article'),
+  word_count integer GENERATED ALWAYS AS (cardinality(regexp_split_to_array(body, '\s+'))) STORED,
   video_url text CHECK ((video_url IS NOT NULL) = (kind = 'video')),
   file_id uuid UNIQUE REFERENCES files CHECK ((file_id IS NOT NULL) = (kind = 'pdf')),
   version integer NOT NULL DEFAULT 1,
@@ -60,4 +61,19 @@ CREATE TABLE diary_entries (
   removed_at timestamptz(3),
   PRIMARY KEY (patient_id, id)
 );
-CREATE INDEX diary_entries_patient_index ON diary_entries (patient_id, date, synced_at, id) WHERE removed_at IS NULL;
+CREATE INDEX diary_entries_patient_index ON diary_entries (patient_id, date, synced_at, id);
+
+-- The values that an entry had until an edit at replaced_at.
+CREATE TABLE diary_revisions (
+  id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+  patient_id uuid NOT NULL,
+  entry_id uuid NOT NULL,
+  date date NOT NULL,
+  symptoms text[] NOT NULL,
+  severity smallint NOT NULL,
+  text text NOT NULL,
+  replaced_at timestamptz(3) NOT NULL,
+  FOREIGN KEY (patient_id, entry_id) REFERENCES diary_entries
+);
+
+CREATE INDEX diary_revisions_entry_index ON diary_revisions (patient_id, entry_id, id);

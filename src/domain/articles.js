@@ -24,6 +24,6 @@ export function parseArticle(body) {
     .map(parseLine);
 }
 
-export function estimateReadingMinutes(body) {
-  return Math.ceil(body.trim().split(/\s+/).length / WORDS_PER_MINUTE);
+export function estimateReadingMinutes(wordCount) {
+  return Math.ceil(wordCount / WORDS_PER_MINUTE);
 }

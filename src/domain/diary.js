@@ -10,13 +10,15 @@ export function mergeDiaryEntries(entries) {
   return [...entriesById.values()].sort((left, right) => (getSortKey(left) < getSortKey(right) ? 1 : -1));
 }
 
-/** The highest severity of each date of `entries` (latest first), as `{ date, severity }`, oldest first. */
+/** The highest severity of each date as `{ date, severity }`, oldest first, ignoring removed `entries` (latest first). */
 export function listDailySeverities(entries) {
   const severitiesByDate = new Map();
 
-  entries.forEach(({ date, severity }) => {
-    severitiesByDate.set(date, Math.max(severity, severitiesByDate.get(date) ?? 0));
-  });
+  entries
+    .filter(({ removedAt }) => !removedAt)
+    .forEach(({ date, severity }) => {
+      severitiesByDate.set(date, Math.max(severity, severitiesByDate.get(date) ?? 0));
+    });
   return [...severitiesByDate].map(([date, severity]) => ({ date, severity })).reverse();
 }
 

@@ -13,3 +13,7 @@ test("a day's severity is the highest of its entries", () => {
 test('splits typed symptoms and drops empty ones', () => {
   expect(splitSymptoms(' itching,, dry mouth ; ')).toEqual(['itching', 'dry mouth']);
 });
+
+test('a removed entry is not charted', () => {
+  expect(listDailySeverities([{ date: '2027-03-09', removedAt: '2027-03-09T10:00:00Z', severity: 9 }])).toEqual([]);
+});

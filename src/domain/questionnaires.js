@@ -1,6 +1,10 @@
+import { Buffer } from 'buffer';
+
 import { countDaysBetween } from './dates';
 
 const TASK_LEAD_DAYS = 7;
+// Leaves room for the rest of the request within the API's body limit of 256 kB.
+const MAX_ANSWER_BYTES = 250 * 1024;
 
 export const MAX_NUMBER_MAGNITUDE = 1_000_000;
 export const QUESTION_KINDS = ['single_choice', 'multi_choice', 'scale', 'number', 'text'];
@@ -14,6 +18,11 @@ export function isAnswered(answer) {
   const value = typeof answer === 'string' ? answer.trim() : answer;
 
   return value != null && value.length !== 0;
+}
+
+/** Whether `answers`, by question id, are too large for one request although each is within its own limit. */
+export function exceedsAnswerLimit(answers) {
+  return Buffer.byteLength(JSON.stringify(answers)) > MAX_ANSWER_BYTES;
 }
 
 /** Applies the server's `expiresAt` to a cached assignment, which may have expired while the phone was offline. */

@@ -1,4 +1,10 @@
-import { findResumeIndex, getAssignmentStatus, groupRepeatedScores, isAssignmentDue } from './questionnaires';
+import {
+  exceedsAnswerLimit,
+  findResumeIndex,
+  getAssignmentStatus,
+  groupRepeatedScores,
+  isAssignmentDue,
+} from './questionnaires';
 
 const ASSIGNMENT = { dueAt: '2027-03-10T12:00:00Z', expiresAt: '2027-03-17T12:00:00Z', status: 'pending' };
 const EXPIRY = Date.parse(ASSIGNMENT.expiresAt);
@@ -32,4 +38,11 @@ test('only repeated scores form a series, oldest first', () => {
   const [latest, single, oldest] = ['pain', 'sleep', 'pain'].map((questionnaireId, id) => ({ id, questionnaireId }));
 
   expect(groupRepeatedScores([latest, single, oldest])).toEqual([[oldest, latest]]);
+});
+
+test.each([
+  [17, false],
+  [18, true],
+])('%i answers of 5,000 three-byte characters exceed the limit: %p', (answerCount, isExceeded) => {
+  expect(exceedsAnswerLimit({ ...Array(answerCount).fill('痛'.repeat(5_000)) })).toBe(isExceeded);
 });

@@ -1,6 +1,7 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 
 import { t } from '../i18n';
+import { ROUTES } from '../navigation/routes';
 import { questionnaireApi } from './api/questionnaire-api';
 import { createPendingItemsSelector, matchItemSent, selectFailedItems, selectIsQueueLoaded } from './queue-slice';
 
@@ -34,12 +35,13 @@ const questionnairesSlice = createSlice({
 
 export const questionnairesReducer = questionnairesSlice.reducer;
 
-/** The queue item that saves a draft. One that the server refuses is obsolete, so it is dropped. */
+/** The queue item that saves a draft. It is dropped once the assignment is withdrawn, submitted or expired. */
 export function buildDraftItem({ id: assignmentId, title }, answers) {
   return {
-    isDisposable: true,
+    correctionRoute: { name: ROUTES.questionnaireForm, params: { assignmentId } },
     kind: DRAFT_KIND,
     meta: { assignmentId },
+    obsoleteStatuses: [404, 409],
     replaceKey: `${DRAFT_KIND}:${assignmentId}`,
     request: {
       body: { answers, enteredOffline: false },

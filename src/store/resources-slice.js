@@ -5,7 +5,7 @@ import { createPendingItemsSelector, matchItemSent } from './queue-slice';
 
 export const RESOURCE_OPENED_KIND = 'resourceOpened';
 
-// A slice of its own, so that saving a goal or diary entry does not encrypt every article again.
+// The list has no `body`: sync/resource-cache.js stores each resource's content under its own keys.
 const resourcesSlice = createSlice({
   name: 'resources',
   initialState: { items: null },
@@ -13,7 +13,7 @@ const resourcesSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addMatcher(resourceApi.endpoints.listAssignedResources.matchFulfilled, (state, { payload }) => {
-        // Always a new array, which makes the resource cache retry a PDF that it could not fetch.
+        // Always a new array, which makes the resource cache retry a copy that it could not fetch.
         state.items = [...payload.items];
       })
       .addMatcher(matchItemSent(RESOURCE_OPENED_KIND), (state, { payload: { item } }) => {

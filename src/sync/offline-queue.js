@@ -31,7 +31,9 @@ export function createOfflineQueue({ cache, sendRequest, storage, store }) {
   /** Resolves when the item no longer blocks the queue, and rethrows `error` when it must be retried. */
   async function handleSendError(userId, item, error) {
     if (error.kind === 'refusal') {
-      return failItem(userId, item, { canRetry: false, message: error.message });
+      return item.obsoleteStatuses?.includes(error.status)
+        ? updateItems(userId, (items) => removeItem(items, item.id))
+        : failItem(userId, item, { canRetry: false, message: error.message });
     }
 
     const isItemFault = error.status === 500 && (await isServerHealthy());

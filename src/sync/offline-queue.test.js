@@ -170,6 +170,18 @@ describe('"Not sent"', () => {
     expect(context.phone.listFailedItems()).toEqual([]);
   });
 
+  test.each([
+    [409, 0],
+    [413, 1],
+  ])('a draft refused with %i leaves %i items in "Not sent"', async (status, expectedCount) => {
+    server.failNext('createReading', failures.apiError(status));
+
+    await enqueueReading(context.phone, 71, { obsoleteStatuses: [404, 409] });
+    await context.phone.waitUntilSent();
+
+    expect(context.phone.listFailedItems()).toHaveLength(expectedCount);
+  });
+
   test('removes a refused item when its correction is queued', async () => {
     await refuseSecondOfThree();
 

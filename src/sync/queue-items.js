@@ -6,6 +6,7 @@
  * @property {object} [meta] Whatever else a screen needs to show the item before it is sent.
  * @property {string} [replaceKey] A newer item with the same key replaces this one.
  * @property {boolean} [isDisposable] Dropped when refused. Without a `summary` it never moves to "Not sent".
+ * @property {number[]} [obsoleteStatuses] Dropped when refused with one of these HTTP statuses, and kept for any other.
  * @property {{ title: string, detail?: string }} [summary] Its values, as "Not sent" shows them.
  * @property {{ name: string, params: object }} [correctionRoute] Opened by "Correct", with `failedItemId` added.
  * @property {string} createdAt

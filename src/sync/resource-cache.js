@@ -1,15 +1,19 @@
+import { Buffer } from 'buffer';
+
 import { selectStoredResources } from '../store/resources-slice';
 import { createOfflineCopies } from './offline-copies';
 
 const MAX_STORED_PDF_BYTES = 25 * 1024 * 1024;
 
-/** The path changes when the file is replaced, so a stored copy is never out of date. */
+// Both paths change with their content, so a stored copy is never out of date.
+const getResourcePath = ({ id, version }) => `/resources/${id}?version=${version}`;
+
 export function getResourcePdfPath({ file, id }) {
   return `/resources/${id}/pdf?fileId=${file.id}`;
 }
 
 /** As many of the PDFs as fit, latest assignment first. */
-function listOfflinePaths(resources) {
+function listPdfPaths(resources) {
   let freeByteCount = MAX_STORED_PDF_BYTES;
 
   return resources
@@ -22,12 +26,23 @@ function listOfflinePaths(resources) {
     .map(getResourcePdfPath);
 }
 
-/** Offline copies of the patient's PDF resources. Articles are in the persisted slice. */
+/** Offline copies of the text of each of the patient's resources, and of their PDFs. */
 export function createResourceCache(dependencies) {
-  return createOfflineCopies({
+  const { loadBytes, readCopy, start } = createOfflineCopies({
     ...dependencies,
-    listPaths: listOfflinePaths,
+    listPaths: (resources) => [...resources.map(getResourcePath), ...listPdfPaths(resources)],
     namespace: 'resource-copies',
     selectRecords: selectStoredResources,
   });
+
+  return {
+    loadBytes,
+    /** Resolves to the stored resource with this `id` and `version`, or null. */
+    async readResource(summary) {
+      const bytes = await readCopy(getResourcePath(summary));
+
+      return bytes && JSON.parse(Buffer.from(bytes).toString());
+    },
+    start,
+  };
 }

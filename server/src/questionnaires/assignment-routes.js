@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { authorizePatientAccess } from '../access/authorization.js';
+import { lockOpenRecord } from '../access/record-lock.js';
 import { recordAuditEvent } from '../audit/record.js';
 import { errors } from '../errors/index.js';
 import { normalizeAnswers, parseAnswers, validateDraft } from './answer-rules.js';
@@ -45,6 +46,7 @@ export function createAssignmentRoutes({ clock, database, events }) {
       const now = clock.now();
       const questionnaire = await findAuthorizedQuestionnaire(database, actor, body.questionnaireId);
       const assignment = await database.runTransaction(async (transaction) => {
+        await lockOpenRecord(transaction, patient.id);
         await recordAuditEvent(transaction, { action: 'questionnaires.assigned', actor, now, patientId: patient.id });
         return insertAssignment(transaction, {
           createdAt: now,

@@ -1,4 +1,5 @@
 import { authorizePatientAccess } from '../access/authorization.js';
+import { lockOpenRecord } from '../access/record-lock.js';
 import { recordAuditEvent } from '../audit/record.js';
 import { errors } from '../errors/index.js';
 import {
@@ -43,6 +44,8 @@ export function createPlanRoutes({ clock, database, events }) {
       const template = await findAuthorizedTemplate(database, actor, body.templateId);
       const milestones = parsePlanMilestones(template.milestones);
       const plan = await database.runTransaction(async (transaction) => {
+        await lockOpenRecord(transaction, patient.id);
+
         const planId = await insertPlan(transaction, {
           createdAt: now,
           patientId: patient.id,

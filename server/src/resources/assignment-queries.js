@@ -1,5 +1,5 @@
 import { sql } from '../database/sql.js';
-import { RESOURCE_COLUMNS } from './library-queries.js';
+import { SUMMARY_COLUMNS } from './library-queries.js';
 
 /** Returns those of `resourceIds` that are in the libraries of `teamIds`, and keeps them there until the commit. */
 export function lockLibraryResources(transaction, resourceIds, teamIds) {
@@ -33,7 +33,7 @@ export function markAssignmentOpened(database, { now, patientId, resourceId }) {
 
 export function listAssignedResources(database, patientId) {
   return database.queryRows(sql`
-    SELECT ${RESOURCE_COLUMNS}, assigned_at, opened_at
+    SELECT ${SUMMARY_COLUMNS}, assigned_at, opened_at
     FROM resource_assignments JOIN resources ON resources.id = resource_id
     WHERE patient_id = ${patientId} ORDER BY assigned_at DESC, lower(title), id`);
 }

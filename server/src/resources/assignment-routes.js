@@ -1,6 +1,6 @@
+import { lockOpenRecord } from '../access/record-lock.js';
 import { recordAuditEvent } from '../audit/record.js';
 import { errors } from '../errors/index.js';
-import { lockOpenRecord } from '../self-management/record-lock.js';
 import {
   deleteAssignment,
   insertAssignments,

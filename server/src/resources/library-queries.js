@@ -2,11 +2,11 @@ import { buildKeyset, buildPage } from '../database/pagination.js';
 import { buildAssignments, buildInsertValues, includeIf, sql } from '../database/sql.js';
 import { buildFileSummary } from '../files/queries.js';
 
-const SUMMARY_COLUMNS = sql`resources.id, resources.team_id, title, kind, version, updated_at,
+export const SUMMARY_COLUMNS = sql`resources.id, resources.team_id, title, kind, word_count, version, updated_at,
   CASE kind WHEN 'pdf' THEN '/api/v1/resources/' || resources.id || '/pdf' ELSE video_url END AS file_url,
   ${buildFileSummary(sql`file_id`)} AS file`;
 
-export const RESOURCE_COLUMNS = sql`${SUMMARY_COLUMNS}, body`;
+const RESOURCE_COLUMNS = sql`${SUMMARY_COLUMNS}, body`;
 
 export function insertResource(database, columns) {
   return database.queryRow(sql`INSERT INTO resources ${buildInsertValues(columns)} RETURNING ${RESOURCE_COLUMNS}`);

@@ -50,6 +50,11 @@ paths:
       operationId: getResource
       summary: A resource of the clinician's library, or one assigned to a patient whose record the user can access.
       x-access: user
+      parameters:
+        - name: version
+          in: query
+          description: Gives each version its own address for a client's cache. The response is always the latest.
+          schema: { type: integer }
       responses:
         '200': *resource
     put:
@@ -109,7 +114,7 @@ paths:
         '201': *resourceList
     get:
       operationId: listAssignedResources
-      summary: All of the patient's resources with `body`, latest assignment first.
+      summary: All of the patient's resources without `body`, latest assignment first.
       x-access: user
       x-audit: self_management.viewed
       responses:
@@ -134,7 +139,7 @@ schemas:
   ResourceKind: { type: string, enum: [article, video, pdf] }
   Resource:
     type: object
-    required: [id, teamId, title, kind, fileUrl, file, version, updatedAt]
+    required: [id, teamId, title, kind, wordCount, fileUrl, file, version, updatedAt]
     additionalProperties: false
     properties:
       id: { $ref: '#/components/schemas/Id' }
@@ -142,6 +147,7 @@ schemas:
       title: { type: string }
       kind: { $ref: '#/components/schemas/ResourceKind' }
       body: { type: string, nullable: true, description: "An article's text, or the description of a video or PDF." }
+      wordCount: { type: integer, nullable: true, description: 'Of `body`.' }
       fileUrl: { type: string, nullable: true, description: "A video's HTTPS address, or the path that serves a PDF." }
       file: { $ref: '#/components/schemas/OptionalStoredFile' }
       version: { type: integer }

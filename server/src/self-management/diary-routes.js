@@ -1,5 +1,11 @@
 import { recordAuditEvent } from '../audit/record.js';
-import { findDiaryEntry, listDiaryEntries, removeDiaryEntry, upsertDiaryEntry } from './diary-queries.js';
+import {
+  findDiaryEntry,
+  insertDiaryRevision,
+  listDiaryEntries,
+  removeDiaryEntry,
+  upsertDiaryEntry,
+} from './diary-queries.js';
 import { assertEntryDate, parseDiaryEntry } from './rules.js';
 
 export function createDiaryRoutes({ clock, database, events }) {
@@ -27,9 +33,10 @@ export function createDiaryRoutes({ clock, database, events }) {
 
       assertEntryDate(entry.date, entry.syncedAt);
 
-      const change = await commitChange(request, 'self_management.updated', (transaction) =>
-        upsertDiaryEntry(transaction, entry),
-      );
+      const change = await commitChange(request, 'self_management.updated', async (transaction) => {
+        await insertDiaryRevision(transaction, entry);
+        return upsertDiaryEntry(transaction, entry);
+      });
 
       response.status(change?.isInserted ? 201 : 200).json(await findDiaryEntry(database, entry));
     },
@@ -41,8 +48,10 @@ export function createDiaryRoutes({ clock, database, events }) {
       response.status(204).end();
     },
 
-    async listDiaryEntries({ patient, query }, response) {
-      response.json(await listDiaryEntries(database, patient.id, query));
+    async listDiaryEntries({ actor, patient, query }, response) {
+      const filter = { includesHistory: actor.role === 'clinician', patientId: patient.id };
+
+      response.json(await listDiaryEntries(database, filter, query));
     },
   };
 }

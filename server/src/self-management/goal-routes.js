@@ -1,4 +1,5 @@
 import { authorizePatientAccess } from '../access/authorization.js';
+import { lockOpenRecord } from '../access/record-lock.js';
 import { recordAuditEvent } from '../audit/record.js';
 import { errors } from '../errors/index.js';
 import {
@@ -13,7 +14,6 @@ import {
   updateGoal,
   upsertGoalEntry,
 } from './goal-queries.js';
-import { lockOpenRecord } from './record-lock.js';
 import { assertDecimalPlaces, assertEntryDate, MAX_ACTIVE_GOAL_COUNT, parseGoal } from './rules.js';
 
 async function assertWithinGoalLimit(transaction, patientId) {

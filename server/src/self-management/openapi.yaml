@@ -113,7 +113,7 @@ paths:
     parameters: [$ref: '#/components/parameters/PatientId']
     get:
       operationId: listDiaryEntries
-      summary: The symptom diary up to the date `to`, latest first.
+      summary: The symptom diary up to the date `to`, latest first. A clinician also gets the removed entries.
       x-access: user
       x-audit: self_management.viewed
       parameters: *entryFilters
@@ -221,3 +221,17 @@ schemas:
       enteredOffline: { type: boolean }
       syncedAt: { $ref: '#/components/schemas/Instant' }
       editedAt: { $ref: '#/components/schemas/OptionalInstant' }
+      removedAt: { $ref: '#/components/schemas/OptionalInstant' }
+      revisions:
+        type: array
+        description: The last 10 versions before this one, latest first. Like `removedAt`, only for a clinician.
+        items:
+          type: object
+          required: [date, symptoms, severity, text, replacedAt]
+          additionalProperties: false
+          properties:
+            date: { $ref: '#/components/schemas/CalendarDate' }
+            symptoms: { type: array, items: { type: string } }
+            severity: { type: integer }
+            text: { type: string }
+            replacedAt: { $ref: '#/components/schemas/Instant' }

@@ -91,3 +91,21 @@ test('tells the patient when one of their resources is edited', async () => {
 
   expect(await socket.waitForFrame('resource.updated')).toMatchObject({ patientId: group.patient.id });
 });
+
+test('lists a word count instead of the body', async () => {
+  const group = await server.createCareGroup();
+
+  await createAssignedResource(group, { body: 'Rest with\n\nyour leg raised.' });
+  const [resource] = await listOwnItems(group.patient, 'resources');
+
+  expect(resource).not.toHaveProperty('body');
+  expect(resource.wordCount).toBe(5);
+});
+
+test('serves an article of 50,000 three-byte characters whole', async () => {
+  const group = await server.createCareGroup();
+  const body = '痛'.repeat(50_000);
+  const { id, version } = await createAssignedResource(group, { body });
+
+  expect((await group.patient.strictApi.get(`/resources/${id}?version=${version}`)).body).toBe(body);
+});

@@ -95,7 +95,8 @@ test('shows an edit to the patients who have the resource', async () => {
 
   await group.clinician.strictApi.put(`/resources/${id}`, { body: 'Use ice.', title: 'Swelling' });
 
-  expect(await listOwnItems(group.patient, 'resources')).toMatchObject([{ body: 'Use ice.' }]);
+  expect(await listOwnItems(group.patient, 'resources')).toMatchObject([{ version: 2 }]);
+  expect((await group.patient.strictApi.get(`/resources/${id}`)).body).toBe('Use ice.');
 });
 
 test("refuses an edit that would overwrite a colleague's", async () => {

@@ -31,6 +31,30 @@ test('marks an edited entry', async () => {
   expect(await listOwnItems(patient, 'diary-entries')).toMatchObject([{ editedAt: expect.any(String), severity: 0 }]);
 });
 
+test('shows a clinician each earlier version once, latest first', async () => {
+  const { clinician, patient } = await server.createCareGroup();
+  const { id } = (await putDiaryEntry(patient, { severity: 9 })).body;
+
+  for (const severity of [5, 5, 2]) {
+    await putDiaryEntry(patient, { severity }, id);
+  }
+
+  expect((await clinician.strictApi.get(`/patients/${patient.id}/diary-entries`)).items).toMatchObject([
+    { revisions: [{ severity: 5 }, { severity: 9 }], severity: 2 },
+  ]);
+});
+
+test('shows a clinician a removed entry, marked as removed', async () => {
+  const { clinician, patient } = await server.createCareGroup();
+  const path = `/patients/${patient.id}/diary-entries`;
+
+  await patient.strictApi.delete(`${path}/${(await putDiaryEntry(patient)).body.id}`);
+
+  expect((await clinician.strictApi.get(path)).items).toMatchObject([
+    { ...DIARY_ENTRY, removedAt: expect.any(String) },
+  ]);
+});
+
 test("does not change another patient's entry with the same id", async () => {
   const { patient, team } = await server.createCareGroup();
   const { id } = (await putDiaryEntry(patient)).body;
@@ -40,7 +64,7 @@ test("does not change another patient's entry with the same id", async () => {
   expect(await listOwnItems(patient, 'diary-entries')).toMatchObject([DIARY_ENTRY]);
 });
 
-test('hides a removed entry, and accepts the removal again', async () => {
+test('hides a removed entry from the patient, and accepts the removal again', async () => {
   const { patient } = await server.createCareGroup();
   const path = `/patients/${patient.id}/diary-entries/${(await putDiaryEntry(patient)).body.id}`;
 

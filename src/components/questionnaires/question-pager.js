@@ -2,9 +2,10 @@ import { useRef, useState } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
 
 import { Button, Row, Screen, Stack, Text } from '..';
-import { findResumeIndex } from '../../domain/questionnaires';
+import { exceedsAnswerLimit, findResumeIndex } from '../../domain/questionnaires';
 import { parseAnswers } from '../../forms/answer-schema';
 import { useAction } from '../../hooks/use-action';
+import { useDebouncedValue } from '../../hooks/use-debounced-value';
 import { useQuestionnaireDraft } from '../../hooks/use-questionnaire-draft';
 import { t } from '../../i18n';
 import { useSubmitQuestionnaireMutation } from '../../store/api/questionnaire-api';
@@ -14,6 +15,7 @@ import { QuestionPage } from './question-page';
 
 // How much of a long question stays in view above its error.
 const QUESTION_CONTEXT_HEIGHT = 120;
+const DOUBLE_TAP_INTERVAL_MS = 700;
 
 /** The screen of an open assignment: one question per page, then a page to check the answers and submit. */
 export function QuestionPager({ assignment }) {
@@ -24,6 +26,9 @@ export function QuestionPager({ assignment }) {
   const scrollRef = useRef(null);
   const reviewIndex = questions.length;
   const question = questions[page.index];
+  const isReview = !question;
+  // Submit replaces Continue and cannot be undone, so it is disabled for the second tap of a double tap.
+  const isSubmitEnabled = useDebouncedValue(isReview, isReview ? DOUBLE_TAP_INTERVAL_MS : 0);
 
   /** `isRevision` pages were opened from the last page, and Continue returns there. */
   function openPage(index, { error, isRevision } = {}) {
@@ -45,8 +50,12 @@ export function QuestionPager({ assignment }) {
   }
 
   function changeAnswer(answer) {
-    setAnswer(question.id, answer);
-    setPage({ ...page, error: undefined });
+    const isRefused = exceedsAnswerLimit({ ...answers, [question.id]: answer });
+
+    if (!isRefused) {
+      setAnswer(question.id, answer);
+    }
+    setPage({ ...page, error: isRefused ? t('questionnaires.answersTooLong') : undefined });
   }
 
   const [submit, isSubmitting] = useAction(async () => {
@@ -70,10 +79,11 @@ export function QuestionPager({ assignment }) {
         onPress={() => openPage(page.index - 1)}
       />
       <Button
+        disabled={isReview ? !isSubmitEnabled : false}
         isLoading={isSubmitting}
-        label={t(question ? 'common.continue' : 'questionnaires.submit')}
+        label={t(isReview ? 'questionnaires.submit' : 'common.continue')}
         style={styles.button}
-        onPress={question ? openNextPage : submit}
+        onPress={isReview ? submit : openNextPage}
       />
     </Row>
   );

@@ -9,8 +9,8 @@ import { ROUTES } from '../../navigation/routes';
 export const RESOURCE_ICONS = { article: 'text-box-outline', pdf: 'file-pdf-box', video: 'play-circle-outline' };
 
 /** "Article · 2 min read", "PDF · 240 kB", followed by `note`. */
-export function describeResource({ body, file, kind }, note) {
-  const readingTime = kind === 'article' && body && t('resources.readingTime', { count: estimateReadingMinutes(body) });
+export function describeResource({ file, kind, wordCount }, note) {
+  const readingTime = kind === 'article' && t('resources.readingTime', { count: estimateReadingMinutes(wordCount) });
 
   return [t(`resources.kinds.${kind}`), readingTime, file && formatFileSize(file.byteCount), note]
     .filter(Boolean)

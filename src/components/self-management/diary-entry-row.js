@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ListRow, Row, Text } from '..';
+import { Chip, ListRow, Row, Text } from '..';
 import { formatRelativeDay } from '../../domain/dates';
 import { t } from '../../i18n';
 import { colors, radii, sizes, spacing } from '../../theme';
+import { DiaryRevisions } from './diary-revisions';
 import { PendingChip } from './status-chips';
 
 function SeverityTile({ severity }) {
@@ -19,9 +20,9 @@ function SeverityTile({ severity }) {
   );
 }
 
-/** `maxLineCount` shortens the notes. */
+/** `maxLineCount` shortens the notes. Only a clinician's entries have `removedAt` and `revisions`. */
 export function DiaryEntryRow({ entry, maxLineCount, onPress, today }) {
-  const { date, editedAt, isPending, severity, symptoms, text } = entry;
+  const { date, editedAt, isPending, removedAt, revisions, severity, symptoms, text } = entry;
   const day = formatRelativeDay(date, today);
 
   return (
@@ -41,6 +42,12 @@ export function DiaryEntryRow({ entry, maxLineCount, onPress, today }) {
           <PendingChip />
         </Row>
       ) : null}
+      {removedAt ? (
+        <Row style={styles.line}>
+          <Chip icon="trash-can-outline" label={t('selfManagement.diary.removed')} />
+        </Row>
+      ) : null}
+      {revisions?.length > 0 ? <DiaryRevisions entry={entry} today={today} /> : null}
     </ListRow>
   );
 }

@@ -38,6 +38,7 @@ export const questionnaires = {
   chooseAll: 'Choose all that apply.',
   clearAnswer: 'Clear my answer',
   answerRequired: 'Answer this question before you submit',
+  answersTooLong: 'There is no room for more text. Shorten this answer or an earlier one.',
   notReadAtOnce: 'Your team may not read this straight away. If you feel unwell, contact your healthcare provider.',
   charactersLeft_one: '1 character left',
   charactersLeft_other: '{{count}} characters left',

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import uuid from 'react-native-uuid';
 import { useSelector } from 'react-redux';
 
-import { Button, ChoiceField, FormScreen, Notice, TextField } from '../../components';
+import { Button, ChoiceField, FormScreen, Notice, Text, TextField } from '../../components';
 import { EntryDateField } from '../../components/self-management/entry-date-field';
 import { SeverityField } from '../../components/self-management/severity-field';
 import { toCalendarDate } from '../../domain/dates';
@@ -111,6 +111,9 @@ export function DiaryEntryFormScreen({ navigation, route: { params: { entryId, f
         name="otherSymptoms"
       />
       <TextField isOptional multiline control={control} label={t('selfManagement.diaryForm.text')} name="text" />
+      {storedEntry && !storedEntry.isPending ? (
+        <Text variant="detail">{t('selfManagement.diaryForm.editHint')}</Text>
+      ) : null}
       {storedEntry ? <DeleteButton entry={storedEntry} onDeleted={() => setIsDeleted(true)} /> : null}
     </FormScreen>
   );

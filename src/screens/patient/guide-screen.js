@@ -1,19 +1,18 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
-import { EmptyState, QueryState, Screen } from '../../components';
+import { EmptyState, LoadingState, QueryState, Screen } from '../../components';
 import { ResourceView } from '../../components/resources/resource-view';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useAssignedResources } from '../../hooks/use-self-management';
 import { useUser } from '../../hooks/use-user';
 import { t } from '../../i18n';
+import { useGetResourceQuery } from '../../store/api/resource-api';
 import { buildResourceOpenedItem } from '../../sync/self-management-items';
 
-export function GuideScreen({ route: { params } }) {
+/** Queues the opened mark once the content is on screen. */
+function LoadedGuide({ isUnopened, resource }) {
   const { queue } = useRuntime();
   const patientId = useUser().id;
-  const { isLoaded, items, query } = useAssignedResources();
-  const resource = items.find(({ id }) => id === params.resourceId);
-  const isUnopened = resource?.openedAt === null;
   // Only the first opening is marked, so that a refused mark is not queued again without end.
   const isMarkedRef = useRef(false);
 
@@ -21,12 +20,43 @@ export function GuideScreen({ route: { params } }) {
     if (isUnopened && !isMarkedRef.current) {
       isMarkedRef.current = true;
       // The guide stays readable when the mark cannot be stored; it is tried again at the next opening.
-      queue.enqueue(buildResourceOpenedItem(patientId, params.resourceId)).catch(() => {});
+      queue.enqueue(buildResourceOpenedItem(patientId, resource.id)).catch(() => {});
     }
-  }, [isUnopened, params.resourceId, patientId, queue]);
+  }, [isUnopened, patientId, queue, resource.id]);
+
+  return <ResourceView resource={resource} />;
+}
+
+/** Loads the content of an item of the patient's list, from the API or else from its stored copy. */
+function GuideLoader({ summary: { id, openedAt, version } }) {
+  const { resourceCache } = useRuntime();
+  const query = useGetResourceQuery(id);
+  // undefined while it is being read, and null when none is stored.
+  const [copy, setCopy] = useState();
+  const resource = query.currentData ?? copy;
+
+  useEffect(() => {
+    let isCurrent = true;
+
+    resourceCache.readResource({ id, version }).then((storedCopy) => isCurrent && setCopy(storedCopy));
+    return () => {
+      isCurrent = false;
+    };
+  }, [id, resourceCache, version]);
 
   return resource ? (
-    <ResourceView resource={resource} />
+    <LoadedGuide isUnopened={openedAt === null} resource={resource} />
+  ) : (
+    <Screen title={t('resources.guide')}>{copy === null ? <QueryState query={query} /> : <LoadingState />}</Screen>
+  );
+}
+
+export function GuideScreen({ route: { params } }) {
+  const { isLoaded, items, query } = useAssignedResources();
+  const summary = items.find(({ id }) => id === params.resourceId);
+
+  return summary ? (
+    <GuideLoader key={summary.id} summary={summary} />
   ) : (
     <Screen title={t('resources.guide')}>
       <QueryState hasData={isLoaded} query={query}>

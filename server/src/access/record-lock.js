@@ -1,7 +1,7 @@
 import { errors } from '../errors/index.js';
 import { lockUser } from '../users/queries.js';
 
-/** Serialises the changes that count towards a patient's limits, and refuses a revoked patient. */
+/** Locks the patient until the transaction ends, which serialises limit checks, and refuses a revoked patient. */
 export async function lockOpenRecord(transaction, patientId) {
   const patient = await lockUser(transaction, patientId);
 
