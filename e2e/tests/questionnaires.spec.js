@@ -52,7 +52,7 @@ test('acceptance check 7: scored questionnaire, a double tap submits once, shows
     await chooseOption(phone, answer);
     await clickButton(phone, 'Continue');
   }
-  await phone.getByRole('button', { name: 'Submit' }).evaluate((button) => {
+  await phone.getByRole('button', { disabled: false, name: 'Submit' }).evaluate((button) => {
     button.click();
     button.click();
   });

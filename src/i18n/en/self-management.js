@@ -82,6 +82,7 @@ export const selfManagement = {
     valueRequired: 'Enter your total for the day',
     target: 'Your target is {{amount}}.',
     replaces: 'Your target is {{amount}}. This replaces the {{value}} recorded for this day.',
+    mayReplace: 'This replaces any total already recorded for this day.',
     saved: 'Progress saved',
   },
   diary: {

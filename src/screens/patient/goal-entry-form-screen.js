@@ -15,8 +15,15 @@ import { t } from '../../i18n';
 import { selectFailedItems } from '../../store/queue-slice';
 import { buildGoalEntryItem } from '../../sync/self-management-items';
 
-function describeTarget(goal, entry) {
-  return t(`selfManagement.entryForm.${entry ? 'replaces' : 'target'}`, {
+const findEntry = (goal, date) => (date ? findGoalEntry(goal, toCalendarDate(date)) : undefined);
+
+function describeTarget(goal, date) {
+  const entry = findEntry(goal, date);
+  // The phone does not hold the entries up to `olderEntriesDate`, so it cannot tell whether that day has one.
+  const isUnknown = date && goal.olderEntriesDate && toCalendarDate(date) <= goal.olderEntriesDate;
+  const emptyKey = isUnknown ? 'mayReplace' : 'target';
+
+  return t(`selfManagement.entryForm.${entry ? 'replaces' : emptyKey}`, {
     amount: formatGoalAmount(entry?.target ?? goal.target, goal),
     value: entry && formatGoalValue(entry.value),
   });
@@ -26,12 +33,11 @@ function GoalEntryForm({ goal, navigation, params: { date: storedDate, failedIte
   const { getNow } = useRuntime();
   const saveEntry = useSaveEntry();
   const failedItem = useSelector(selectFailedItems).find(({ id }) => id === failedItemId);
-  const findEntry = (date) => (date ? findGoalEntry(goal, toCalendarDate(date)) : undefined);
   const initialDate = moment(storedDate ?? toCalendarDate(getNow())).toDate();
   const form = useAppForm({
     defaultValues: {
       date: initialDate,
-      value: String((failedItem?.request.body ?? findEntry(initialDate))?.value ?? ''),
+      value: String((failedItem?.request.body ?? findEntry(goal, initialDate))?.value ?? ''),
     },
     onSubmit: (entry) =>
       saveEntry(
@@ -46,7 +52,7 @@ function GoalEntryForm({ goal, navigation, params: { date: storedDate, failedIte
   // A total that the patient typed is kept; one that was only prefilled belongs to the previous day.
   function showStoredTotal(newDate) {
     if (!failedItem && !form.getFieldState('value').isDirty) {
-      form.resetField('value', { defaultValue: String(findEntry(newDate)?.value ?? '') });
+      form.resetField('value', { defaultValue: String(findEntry(goal, newDate)?.value ?? '') });
     }
   }
 
@@ -57,7 +63,7 @@ function GoalEntryForm({ goal, navigation, params: { date: storedDate, failedIte
         isLarge
         selectTextOnFocus
         control={form.control}
-        hint={describeTarget(goal, findEntry(date))}
+        hint={describeTarget(goal, date)}
         inputMode={goal.decimalPlaces > 0 ? 'decimal' : 'numeric'}
         label={t('selfManagement.entryForm.value', { unit: goal.unit })}
         name="value"
