@@ -42,7 +42,7 @@ test('a clinician fills an empty library and assigns it, and the patient opens e
   await tablet.goto(getRecordPath(patient));
   await getButton(tablet, 'Assign resources').click();
   for (const title of ['Swelling', 'Knee bends', 'Stairs']) {
-    await tablet.getByRole('checkbox', { name: title }).click();
+    await tablet.getByRole('checkbox', { name: title }).press('Space');
   }
   await getButton(tablet, 'Assign 3 resources').click();
 

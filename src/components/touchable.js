@@ -2,19 +2,10 @@ import { Pressable, StyleSheet } from 'react-native';
 
 /** Every control is built on this: a role and visible feedback while pressed. `onPress` receives no event. */
 export function Touchable({ onPress, role = 'button', style, ...props }) {
-  // A browser activates only the button role with the space bar.
-  function handleKeyDown(event) {
-    if (event.key === ' ' && role !== 'button' && role !== 'link' && !props.disabled) {
-      event.preventDefault();
-      onPress();
-    }
-  }
-
   return (
     <Pressable
       role={role}
       style={({ hovered, pressed }) => [style, hovered && styles.hovered, pressed && styles.pressed]}
-      onKeyDown={handleKeyDown}
       onPress={() => onPress()}
       {...props}
     />
