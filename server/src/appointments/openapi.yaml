@@ -189,7 +189,7 @@ paths:
     parameters: [*appointmentId]
     post:
       operationId: completeAppointment
-      summary: Marks an open or missed appointment completed.
+      summary: Marks an appointment completed, including a missed or cancelled one.
       x-access: clinician
       responses:
         '200': *appointment

@@ -82,10 +82,23 @@ export function markMissedAppointments(database, now) {
     RETURNING ${CHANGED_APPOINTMENT_COLUMNS}`);
 }
 
-/** Cancels a patient's or a clinician's appointments that have not ended. Returns `{ id, patientId, teamIds }` rows. */
-export function cancelUnfinishedAppointments(database, userId, now) {
+/** A video visit that the patient has joined can be rejoined after its end time, so it counts as unfinished. */
+function cancelUnfinishedAppointments(database, condition, now) {
   return database.queryRows(sql`
     UPDATE appointments SET status = 'cancelled', cancelled_by = 'clinician'
-    WHERE (patient_id = ${userId} OR clinician_id = ${userId}) AND ${IS_OPEN} AND ${END_TIME} > ${now}
+    WHERE (${condition}) AND ${IS_OPEN} AND (${END_TIME} > ${now} OR first_joined_at IS NOT NULL)
     RETURNING ${CHANGED_APPOINTMENT_COLUMNS}`);
+}
+
+/** `userId` is a patient or a clinician. Returns `{ id, patientId, teamIds }` of each changed appointment. */
+export function cancelAppointmentsOfUser(database, userId, now) {
+  return cancelUnfinishedAppointments(database, sql`patient_id = ${userId} OR clinician_id = ${userId}`, now);
+}
+
+/** Those with a clinician in none of `patient.teamIds`. Returns the same rows as `cancelAppointmentsOfUser`. */
+export function cancelOutOfTeamAppointments(database, patient, now) {
+  const condition = sql`patient_id = ${patient.id}
+    AND NOT (SELECT team_ids FROM users WHERE users.id = clinician_id) && ${patient.teamIds}::uuid[]`;
+
+  return cancelUnfinishedAppointments(database, condition, now);
 }

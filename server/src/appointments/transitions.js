@@ -46,14 +46,9 @@ export function planRescheduleDecline(appointment, { now }) {
     : null;
 }
 
+/** From any status, because a patient can attend an appointment that was cancelled or marked missed. */
 export function planCompletion(appointment) {
-  if (appointment.status === 'completed') {
-    return null;
-  }
-  if (appointment.status !== 'missed') {
-    assertAppointmentOpen(appointment);
-  }
-  return { status: 'completed' };
+  return appointment.status === 'completed' ? null : { cancelledBy: null, status: 'completed' };
 }
 
 /** A new start or mode is a move: it answers a reschedule request and needs confirming again. */

@@ -129,6 +129,14 @@ export function findRecipient(database, session) {
     WHERE ${buildSessionCondition(session)} AND NOT recipient.has_left AND users.team_ids && ${session.actor.teamIds}`);
 }
 
+/** A visit stays open after a transfer when it is booked with another of the patient's teams. */
+export async function deleteOutOfTeamAdmissions(transaction, patient) {
+  await transaction.queryRow(sql`
+    DELETE FROM room_participants USING appointments, users
+    WHERE appointments.id = appointment_id AND appointments.patient_id = ${patient.id}
+      AND users.id = user_id AND NOT users.team_ids && ${patient.teamIds}::uuid[]`);
+}
+
 export async function deleteClosedRooms({ database }) {
   await database.queryRow(
     sql`DELETE FROM room_participants WHERE NOT EXISTS (SELECT FROM appointments WHERE ${IN_OPEN_ROOM})`,

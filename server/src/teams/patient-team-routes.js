@@ -1,9 +1,10 @@
 import { requirePatientAccess } from '../access/authorization.js';
-import { announceCancellations } from '../appointments/revocation.js';
+import { announceCancellations, cancelTransferredAppointments } from '../appointments/revocation.js';
 import { recordAuditEvent } from '../audit/record.js';
+import { deleteOutOfTeamAdmissions } from '../clinic/room-queries.js';
 import { errors } from '../errors/index.js';
 import { lockUser, updateUser } from '../users/queries.js';
-import { cancelOutOfTeamAppointments, hasActiveClinician, listTeamsById } from './queries.js';
+import { hasActiveClinician, listTeamsById } from './queries.js';
 
 export function createPatientTeamRoutes(context) {
   const { clock, database, events } = context;
@@ -26,7 +27,15 @@ export function createPatientTeamRoutes(context) {
       });
 
       await recordAuditEvent(transaction, { action, actor, now, patientId: patient.id });
-      return { appointments: await cancelOutOfTeamAppointments(transaction, updatedUser, now), user: updatedUser };
+
+      const cancelledAppointments = await cancelTransferredAppointments(transaction, {
+        actor,
+        now,
+        patient: updatedUser,
+      });
+
+      await deleteOutOfTeamAdmissions(transaction, updatedUser);
+      return { appointments: cancelledAppointments, user: updatedUser };
     });
 
     // The teams that lost the patient refetch too, which removes the record from their screens.

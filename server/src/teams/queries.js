@@ -1,4 +1,3 @@
-import { IS_OPEN } from '../appointments/queries.js';
 import { buildKeyset, buildPage } from '../database/pagination.js';
 import { buildAssignments, sql } from '../database/sql.js';
 import { INVITATION_COLUMNS, INVITATION_JOIN, USER_COLUMNS } from '../users/queries.js';
@@ -34,14 +33,4 @@ export async function hasActiveClinician(database, teamId) {
     SELECT id FROM users WHERE team_ids @> ARRAY[${teamId}::uuid] AND role = 'clinician' AND status = 'active' LIMIT 1`);
 
   return clinician !== null;
-}
-
-/** Cancels the patient's future appointments with clinicians who no longer share a team with them. */
-export function cancelOutOfTeamAppointments(database, patient, now) {
-  return database.queryRows(sql`
-    UPDATE appointments SET status = 'cancelled', cancelled_by = 'clinician'
-    FROM users AS hosts
-    WHERE patient_id = ${patient.id} AND hosts.id = clinician_id AND NOT hosts.team_ids && ${patient.teamIds}::uuid[]
-      AND ${IS_OPEN} AND start + make_interval(mins => duration_min) > ${now}
-    RETURNING appointments.id, patient_id, ${patient.teamIds}::uuid[] AS team_ids`);
 }

@@ -48,7 +48,7 @@ export function ClinicianAppointmentRow(props) {
         </AppointmentSummary>
         <Row wrap gap="xs" style={styles.actions}>
           {isOpen ? <EditButton appointment={appointment} now={now} /> : null}
-          {isOpen || appointment.status === 'missed' ? <ClinicianActionButton action="complete" {...props} /> : null}
+          {appointment.status === 'completed' ? null : <ClinicianActionButton action="complete" {...props} />}
           {isOpen ? <ClinicianActionButton action="cancel" variant="dangerText" {...props} /> : null}
         </Row>
       </Row>
