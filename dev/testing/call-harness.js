@@ -1,4 +1,5 @@
 import { createCall } from '../../src/call/create-call';
+import { createObservable } from '../../src/session/create-observable';
 import { createFakeAppState } from '../fakes/app-state';
 import { createEmitter } from '../fakes/emitter';
 import { createFakeWebrtc } from '../fakes/webrtc';
@@ -15,6 +16,7 @@ export function buildParticipant(role, fields) {
 export function createCallHarness(role, { permissions = {} } = {}) {
   const frames = createEmitter();
   const { services: appStateServices, setState: setAppState } = createFakeAppState();
+  const lockState = createObservable({ isLocked: false });
   const webrtc = createFakeWebrtc();
   const sessionId = `${role}-session`;
   const room = {
@@ -39,7 +41,7 @@ export function createCallHarness(role, { permissions = {} } = {}) {
   const call = createCall({
     appointmentId: APPOINTMENT_ID,
     role,
-    runtime: { realtime, services, session: { sendRequest } },
+    runtime: { appLock: { state: lockState }, realtime, services, session: { sendRequest } },
   });
 
   async function receiveFrame(frame) {
@@ -67,6 +69,7 @@ export function createCallHarness(role, { permissions = {} } = {}) {
     sendRequest,
     services,
     setAppState,
+    setIsLocked: (isLocked) => lockState.setValue({ isLocked }),
     async start() {
       await call.start();
       await flushPromises();

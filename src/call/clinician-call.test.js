@@ -113,3 +113,12 @@ test("connects to the patient's second device with a new peer connection", async
   expect(webrtc.connections.map((connection) => connection.connectionState)).toEqual(['closed', 'new']);
   expect(webrtc.connections[1].listSentKinds()).toEqual(['audio', 'video']);
 });
+
+test('ends the call as soon as the patient is transferred to another team', async () => {
+  const { call, connection, receiveFrame, sendRequest } = await startConnected();
+
+  sendRequest.mockRejectedValue({ kind: 'refusal', status: 404 });
+  await receiveFrame({ appointmentId: undefined, sessionId: undefined, type: 'user.updated' });
+
+  expect([call.getState().endReason, connection.connectionState]).toEqual(['inaccessible', 'closed']);
+});

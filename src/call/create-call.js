@@ -10,6 +10,13 @@ const ROLES = {
 };
 const ROOM_EVENT_TYPES = ['appointment.updated', 'leave', 'room.admitted', 'room.updated'];
 
+// A transfer or a revocation names no appointment.
+function canAffectRoom(frame, appointmentId) {
+  return (
+    frame.type === 'user.updated' || (frame.appointmentId === appointmentId && ROOM_EVENT_TYPES.includes(frame.type))
+  );
+}
+
 function findEndReason(room, role, sessionId) {
   if (room.status !== 'open') {
     return room.status;
@@ -23,21 +30,26 @@ function findEndReason(room, role, sessionId) {
 /**
  * One participant's stay in a video visit, the same for both roles and every platform.
  * - `phase`: entering, refused (with `error`), waiting, connecting, connected, reconnecting, failed or ended.
- * - `endReason`: left, completed, cancelled, missed, changed (the appointment moved) or replaced (by another device).
+ * - `endReason`: left, completed, cancelled, missed, changed (the appointment moved), replaced (by another device) or
+ *   inaccessible (the patient left this clinician's teams).
  * The room that the server returns decides each transition; events only prompt the next request for it.
  */
-export function createCall({ appointmentId, role, runtime: { realtime, services, session } }) {
+export function createCall({ appointmentId, role, runtime: { appLock, realtime, services, session } }) {
   const { entryAction, remoteRole } = ROLES[role];
   const { getState, setState, subscribe } = createObservableState({ phase: 'entering', room: null, sessionId: null });
   const path = `/appointments/${appointmentId}`;
-  const media = createLocalMedia(services, { hasPreview: role === 'patient' });
+  const media = createLocalMedia(services, { appLock, hasPreview: role === 'patient' });
   const link = createPeerLink({
     getIceServers: () => iceServers,
     isOfferer: role === 'clinician',
     sendSignal,
     webrtc: services.webrtc,
   });
-  const presence = createPresenceReporter({ onRefusal: () => end('changed'), onResponse: applyResponse, sendReport });
+  const presence = createPresenceReporter({
+    onRefusal: () => end('inaccessible'),
+    onResponse: applyResponse,
+    sendReport,
+  });
   let cleanupFunctions = [];
   let entryPromise;
   let iceServers;
@@ -123,7 +135,7 @@ export function createCall({ appointmentId, role, runtime: { realtime, services,
     if (frame.type === 'authenticated') {
       presence.report();
       link.restart();
-    } else if (frame.appointmentId === appointmentId && ROOM_EVENT_TYPES.includes(frame.type)) {
+    } else if (canAffectRoom(frame, appointmentId)) {
       presence.report();
     } else if (frame.sessionId === getState().sessionId) {
       link.handleSignal(frame);

@@ -16,7 +16,7 @@ const CAMERA_CONSTRAINTS = {
  * A device that is off has no track, so nothing can be sent from it. `cameraOwner` is `preview`, `handover` (the
  * preview is stopping) or `call`.
  */
-export function createLocalMedia({ appState, mediaPermissions, webrtc }, { hasPreview }) {
+export function createLocalMedia({ appState, mediaPermissions, webrtc }, { appLock, hasPreview }) {
   const { getState, setState, subscribe } = createObservableState({
     audioTrack: null,
     camera: 'pending',
@@ -51,9 +51,12 @@ export function createLocalMedia({ appState, mediaPermissions, webrtc }, { hasPr
     return device === 'camera' && isCameraPaused() ? 'paused' : 'on';
   }
 
-  // A camera never starts in the background, where an admission would film someone who is using another app.
+  // A camera never starts in the background or behind the lock, where an admission would film someone unaware.
   function isCameraPaused() {
-    return appState.getState() === 'background' && (webrtc.pausesCameraInBackground || !getState().videoTrack);
+    const isBackground = appState.getState() === 'background';
+    const isHidden = isBackground || Boolean(appLock?.state.getValue()?.isLocked);
+
+    return getState().videoTrack ? isBackground && webrtc.pausesCameraInBackground : isHidden;
   }
 
   function update(changes) {
@@ -108,7 +111,11 @@ export function createLocalMedia({ appState, mediaPermissions, webrtc }, { hasPr
     setEnabled,
 
     async start() {
-      unsubscribeFunctions = [appState.subscribe(detectGrants), mediaPermissions.subscribe?.(detectGrants)];
+      unsubscribeFunctions = [
+        appState.subscribe(detectGrants),
+        appLock?.state.subscribe(update),
+        mediaPermissions.subscribe?.(detectGrants),
+      ];
       // One at a time: a phone shows one permission dialog, and a refusal of one must not refuse the other.
       for (const device of MEDIA_DEVICES) {
         await requestAccess(device);

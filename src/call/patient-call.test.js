@@ -225,6 +225,18 @@ describe('devices', () => {
     expect(harness.listLiveKinds()).toEqual(['audio', 'video']);
   });
 
+  test('starts the camera only after the unlock for a patient admitted behind the lock', async () => {
+    const harness = await startWaiting();
+
+    harness.setIsLocked(true);
+    await connect(harness);
+    expect(harness.listLiveKinds()).toEqual(['audio']);
+
+    harness.setIsLocked(false);
+    await flushPromises();
+    expect(harness.listLiveKinds()).toEqual(['audio', 'video']);
+  });
+
   test('keeps the sound and reports a paused camera in the background on iOS', async () => {
     const { connection, sendRequest, setAppState, webrtc } = await connect(await startWaiting());
 

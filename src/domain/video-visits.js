@@ -1,11 +1,11 @@
+import { isAppointmentOpen } from './appointments';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from './dates';
 
-const FINISHED_STATUSES = ['cancelled', 'completed', 'missed'];
 const VISIT_STATES_BY_PRESENCE = { away: 'away', left: 'left', present: 'waiting' };
 
 /** `early`, `open` or `late`; null when there is nothing to join. The window governs first entry only. */
 export function getJoinState({ hasJoined, joinClosesAt, joinOpensAt, mode, status }, now) {
-  if (mode !== 'video' || FINISHED_STATUSES.includes(status)) {
+  if (mode !== 'video' || !isAppointmentOpen({ status })) {
     return null;
   }
   if (hasJoined) {
@@ -35,6 +35,16 @@ export function isOwnVisit({ clinicianId, room }, userId) {
 
 export function listWaitingVisits(visits) {
   return visits.filter((visit) => getVisitState(visit) === 'waiting');
+}
+
+/** This clinician's waiting visits whose patient has entered since `previousVisits`. A reconnection is no entry. */
+export function listArrivals(previousVisits, visits, userId) {
+  const getEntryKey = ({ id, room }) => `${id}:${room.patient?.joinedAt}`;
+  const previousKeys = new Set(previousVisits.map(getEntryKey));
+
+  return listWaitingVisits(visits).filter(
+    (visit) => isOwnVisit(visit, userId) && !previousKeys.has(getEntryKey(visit)),
+  );
 }
 
 export function countWaitingMinutes({ room }, now) {

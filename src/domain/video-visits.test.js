@@ -1,4 +1,4 @@
-import { formatCallDuration, getJoinState, getVisitState } from './video-visits';
+import { formatCallDuration, getJoinState, getVisitState, listArrivals } from './video-visits';
 
 const APPOINTMENT = {
   hasJoined: false,
@@ -39,4 +39,18 @@ test.each([
   [3_852_000, '1:04:12'],
 ])('formats a call of %i ms as %s', (durationMs, expectedText) => {
   expect(formatCallDuration(durationMs)).toBe(expectedText);
+});
+
+const buildVisit = (patient) => ({ clinicianId: 'host', id: 'visit', room: { patient, status: 'open' } });
+
+test.each([
+  ['a first entry', null, 'host', 1],
+  ['a return after leaving', { joinedAt: '14:10', presence: 'left' }, 'host', 1],
+  ['a reconnection', { joinedAt: '14:25', presence: 'away' }, 'host', 0],
+  ['a refetch', { joinedAt: '14:25', presence: 'present' }, 'host', 0],
+  ["a colleague's patient", null, 'colleague', 0],
+])('counts the arrivals after %s', (_description, previousPatient, userId, expectedCount) => {
+  const visit = buildVisit({ joinedAt: '14:25', presence: 'present' });
+
+  expect(listArrivals([buildVisit(previousPatient)], [visit], userId)).toHaveLength(expectedCount);
 });

@@ -1,4 +1,3 @@
-import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -12,6 +11,7 @@ import { Row, Stack } from '../layout';
 import { Text } from '../text';
 import { CallButton } from './call-button';
 import { CallTimer, RemoteVideo } from './call-parts';
+import { isClinicShown } from './clinic-route';
 import { MediaControls } from './media-controls';
 import { describeRemoteVideo, listAudioWarnings } from './remote-status';
 import { VideoBackdrop, VideoScrim } from './video-backdrop';
@@ -68,10 +68,8 @@ function CallTile({ call, corner, onMove, onOpen, visit }) {
 export function FloatingCall({ navigation, state }) {
   const { activeCall } = useClinicianCall();
   const [cornerIndex, setCornerIndex] = useState(0);
-  const route = state.routes[state.index];
-  const isClinicShown = route.name === ROUTES.tabs && getFocusedRouteNameFromRoute(route) === ROUTES.clinic;
 
-  return activeCall && !isClinicShown ? (
+  return activeCall && !isClinicShown(state) ? (
     <CallTile
       {...activeCall}
       corner={CORNERS[cornerIndex]}

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
 import { countDaysBetween, formatTime, SECOND_MS } from '../../domain/dates';
 import { getJoinState } from '../../domain/video-visits';
 import { useNow } from '../../hooks/use-now';
 import { t } from '../../i18n';
 import { ROUTES } from '../../navigation/routes';
+import { spacing } from '../../theme';
 import { Button } from '../button';
 import { CareTeamContact } from '../care-team-contact';
 import { Stack } from '../layout';
@@ -46,6 +48,7 @@ export function VideoVisitActions({ appointment, isCompact = false }) {
         <Button
           isCompact
           label={t('call.join.checkDevices')}
+          style={styles.checkButton}
           variant="text"
           onPress={() => navigation.navigate(ROUTES.deviceCheck)}
         />
@@ -53,3 +56,8 @@ export function VideoVisitActions({ appointment, isCompact = false }) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  // The target extends into the card's padding, so that the label has equal space above and below.
+  checkButton: { marginBottom: -spacing.md },
+});

@@ -87,6 +87,7 @@ export const call = {
     cancelled: 'This appointment has been cancelled',
     missed: 'This visit has closed',
     changed: 'This appointment has changed',
+    inaccessible: 'You no longer have access to this visit',
     replaced: 'This visit is now open on another device',
   },
   clinic: {
@@ -99,6 +100,8 @@ export const call = {
     waitingTitle_one: '{{name}} is waiting',
     waitingTitle_other: '{{count}} patients are waiting',
     waitingMessage: 'The call starts with your camera and microphone on.',
+    arrival_one: '{{name}} is in your waiting room',
+    arrival_other: '{{count}} patients have entered your waiting room',
     startVisit: 'Start visit with {{name}}',
     withClinician: 'With {{name}}',
     admit: 'Admit',
@@ -139,5 +142,6 @@ export const call = {
     open: 'Back to the call',
     move: 'Move the call to the next corner',
   },
+  admissionNotification: 'Your video visit is starting',
   notification: { channel: 'Video visits', title: 'Video visit in progress', body: 'Tap to return to Nearwell' },
 };

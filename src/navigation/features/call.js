@@ -1,3 +1,4 @@
+import { ArrivalAnnouncer } from '../../components/call/arrival-announcer';
 import { FloatingCall } from '../../components/call/floating-call';
 import { VideoVisitScreen } from '../../screens/patient/video-visit-screen';
 import { DeviceCheckScreen } from '../../screens/shared/device-check-screen';
@@ -5,7 +6,7 @@ import { ROUTES } from '../routes';
 
 // Neither patient screen has an address, so that a link cannot switch the camera on.
 export const callFeature = {
-  clinicianComponents: [FloatingCall],
+  clinicianComponents: [ArrivalAnnouncer, FloatingCall],
   clinicianScreens: [{ component: DeviceCheckScreen, name: ROUTES.deviceCheck, path: 'clinic/device-check' }],
   patientScreens: [
     { component: DeviceCheckScreen, name: ROUTES.deviceCheck },

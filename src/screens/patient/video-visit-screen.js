@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { createCall } from '../../call/create-call';
 import { PatientCall } from '../../components/call/patient-call';
+import { useAdmissionNotification } from '../../components/call/use-admission-notification';
 import { WaitingRoom } from '../../components/call/waiting-room';
 import { useFeedback } from '../../hooks/use-feedback';
 import { useObservableState } from '../../hooks/use-observable-state';
@@ -18,6 +19,8 @@ function VideoVisit({ appointmentId, navigation }) {
   const { endReason, phase } = useObservableState(call);
   // The waiting room stays mounted until its preview has released the camera.
   const isInCall = useObservableState(call.media).cameraOwner === 'call';
+
+  useAdmissionNotification(call, appointmentId);
 
   useEffect(() => {
     call.start();

@@ -10,7 +10,7 @@ import { SelfPreview } from '../../components/call/self-preview';
 import { StatusCard } from '../../components/call/status-card';
 import { isDeviceBlocked } from '../../domain/video-visits';
 import { useObservableState } from '../../hooks/use-observable-state';
-import { useServices } from '../../hooks/use-runtime';
+import { useRuntime } from '../../hooks/use-runtime';
 import { t } from '../../i18n';
 import { sizes } from '../../theme';
 
@@ -29,8 +29,8 @@ function InactiveDevice({ device, status }) {
 }
 
 function DeviceCheck() {
-  const services = useServices();
-  const [media] = useState(() => createLocalMedia(services, { hasPreview: Boolean(services.CameraPreview) }));
+  const { appLock, services } = useRuntime();
+  const [media] = useState(() => createLocalMedia(services, { appLock, hasPreview: Boolean(services.CameraPreview) }));
   const { camera, microphone } = useObservableState(media);
 
   useEffect(() => {
