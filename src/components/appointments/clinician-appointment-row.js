@@ -3,12 +3,16 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Row, Stack, Text } from '..';
 import { formatStart, isAppointmentOpen } from '../../domain/appointments';
+import { useLayout } from '../../hooks/use-layout';
 import { t } from '../../i18n';
 import { ROUTES } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { AppointmentSummary } from './appointment-summary';
 import { ClinicianActionButton } from './clinician-action-button';
 import { RescheduleRequestNotice } from './reschedule-request-notice';
+
+// With less room the actions go below the summary.
+const MIN_SUMMARY_WIDTH = 300;
 
 function listDetailLines({ cancelledBy, location, notes, rescheduleDeclinedAt, rescheduleReason }) {
   return [
@@ -37,13 +41,14 @@ function EditButton({ appointment: { id, patientId, start, status }, now }) {
 
 export function ClinicianAppointmentRow(props) {
   const { appointment, now } = props;
+  const { fontScale } = useLayout();
   const isOpen = isAppointmentOpen(appointment);
   const detailLines = listDetailLines(appointment);
 
   return (
     <Stack gap="md" style={styles.row}>
       <Row wrap align="flex-start" gap="md" justify="flex-end">
-        <AppointmentSummary isDetailed appointment={appointment} now={now} style={styles.summary}>
+        <AppointmentSummary isDetailed appointment={appointment} now={now} style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}>
           {detailLines.length > 0 ? <Text variant="detail">{detailLines.join('\n')}</Text> : null}
         </AppointmentSummary>
         <Row wrap gap="xs" style={styles.actions}>
@@ -60,5 +65,5 @@ export function ClinicianAppointmentRow(props) {
 const styles = StyleSheet.create({
   actions: { flexShrink: 1 },
   row: { paddingVertical: spacing.lg },
-  summary: { flexBasis: 300, flexGrow: 1, flexShrink: 1 },
+  summary: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,15 +1,15 @@
-import { StyleSheet } from 'react-native';
-
 import { Button, Row } from '..';
 import { useFileActions } from '../../hooks/use-file-actions';
 import { useLayout } from '../../hooks/use-layout';
 import { t } from '../../i18n';
 
+const MIN_BUTTON_WIDTH = 140;
+
 /** The Download and Share buttons of `useFileActions(loadFile)`. */
 export function FileActions({ loadFile }) {
-  const { isClinician } = useLayout();
+  const { fontScale, isClinician } = useLayout();
   const { canShare, download, isDownloading, isSharing, share } = useFileActions(loadFile);
-  const buttonProps = { style: isClinician ? null : styles.button, variant: 'secondary' };
+  const buttonProps = { style: isClinician ? null : { flexBasis: MIN_BUTTON_WIDTH * fontScale, flexGrow: 1 }, variant: 'secondary' };
 
   return (
     <Row wrap gap="sm">
@@ -32,7 +32,3 @@ export function FileActions({ loadFile }) {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1, minWidth: '45%' },
-});

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Avatar, CardList, Divider, ListRow, Row, Stack, Text } from '..';
 import { formatFullDate } from '../../domain/dates';
 import { formatFileSize } from '../../domain/files';
+import { useLayout } from '../../hooks/use-layout';
 import { t } from '../../i18n';
 
 const BULLET_PATTERN = /^•\s+/m;
@@ -30,6 +31,7 @@ function Paragraph({ text }) {
 /** A letter as the patient reads it: title, author, text and the row that opens its PDF. */
 export function LetterContent({ letter, onOpenPdf }) {
   const { authorName, body, file, hasAttachment, sentAt, teamName, title } = letter;
+  const { hasLargeText, isCramped } = useLayout();
   const paragraphs = body ? body.split(/\n\s*\n/) : [];
   const pdfRow = (
     <CardList>
@@ -50,10 +52,10 @@ export function LetterContent({ letter, onOpenPdf }) {
         {title}
       </Text>
       <Row gap="md">
-        <Avatar name={authorName} />
+        {hasLargeText ? null : <Avatar name={authorName} />}
         <Stack fill>
           <Text variant="strong">{authorName}</Text>
-          <Text variant="detail">{`${teamName} · ${formatFullDate(sentAt).replaceAll(' ', '\u00a0')}`}</Text>
+          <Text variant="detail">{[teamName, formatFullDate(sentAt)].join(isCramped ? '\n' : ' · ')}</Text>
         </Stack>
       </Row>
       <Divider />
