@@ -6,6 +6,8 @@ import { enterWaitingRoom, expectMediaFlow, toggleDevice, videoVisitFixtures } f
 
 const test = baseTest.extend(videoVisitFixtures);
 
+test.use({ videoFormat: {} });
+
 async function captureWithText(page, text, name) {
   await getVisibleText(page, text).first().waitFor();
   await captureScreen(page, `video-visits/${name}`);

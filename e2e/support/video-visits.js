@@ -4,20 +4,24 @@ import { reserveUdpPort } from './turn-server.js';
 
 export const MEDIA_PERMISSIONS = ['camera', 'microphone'];
 
+// Both browsers encode in software, so the app's 720p would take most of the CPU.
+const SMALL_VIDEO_FORMAT = { height: 180, width: 320 };
+const POLL_INTERVAL_MS = 100;
+
 /** Runs in the page. Records its peer connections and captured tracks in `window.media`. */
-function recordMedia(configurationOverrides) {
+function recordMedia({ iceTransportPolicy, videoFormat }) {
   const { mediaDevices } = navigator;
   const getUserMedia = mediaDevices.getUserMedia.bind(mediaDevices);
 
   window.media = { connections: [], tracks: [] };
   window.RTCPeerConnection = class extends RTCPeerConnection {
     constructor(configuration) {
-      super({ ...configuration, ...configurationOverrides });
+      super({ ...configuration, iceTransportPolicy });
       window.media.connections.push(this);
     }
   };
-  mediaDevices.getUserMedia = async (constraints) => {
-    const stream = await getUserMedia(constraints);
+  mediaDevices.getUserMedia = async ({ audio, video }) => {
+    const stream = await getUserMedia({ audio, video: video && { ...video, ...videoFormat } });
 
     window.media.tracks.push(...stream.getTracks());
     return stream;
@@ -26,6 +30,9 @@ function recordMedia(configurationOverrides) {
 
 /** Fixtures for `test.extend`. Both open a page whose media is recorded; `iceTransportPolicy` can force a relay. */
 export const videoVisitFixtures = {
+  /** Overrides the camera's constraints. `{}` keeps the app's own. */
+  videoFormat: [SMALL_VIDEO_FORMAT, { option: true }],
+
   silentTurnServer: [
     async ({ server }, use) => {
       const { port, release } = await reserveUdpPort();
@@ -37,21 +44,21 @@ export const videoVisitFixtures = {
     { auto: true },
   ],
 
-  openClinic: ({ openTablet }, use) =>
-    use((clinician, options) => openTablet(clinician, { ...buildPageOptions(options), path: '/clinic' })),
+  openClinic: ({ openTablet, videoFormat }, use) =>
+    use((clinician, options) => openTablet(clinician, { ...buildPageOptions(videoFormat, options), path: '/clinic' })),
 
-  openVisitAppointment: ({ openPhone }, use) =>
+  openVisitAppointment: ({ openPhone, videoFormat }, use) =>
     use(async (patient, options) => {
-      const phone = await openPhone(patient, buildPageOptions(options));
+      const phone = await openPhone(patient, buildPageOptions(videoFormat, options));
 
       await openAppointment(phone);
       return phone;
     }),
 };
 
-function buildPageOptions({ hasClock, iceTransportPolicy = 'all', permissions = MEDIA_PERMISSIONS } = {}) {
+function buildPageOptions(videoFormat, { hasClock, iceTransportPolicy = 'all', permissions = MEDIA_PERMISSIONS } = {}) {
   async function prepare(page) {
-    await page.addInitScript(recordMedia, { iceTransportPolicy });
+    await page.addInitScript(recordMedia, { iceTransportPolicy, videoFormat });
     if (hasClock) {
       await page.clock.install();
     }
@@ -92,7 +99,10 @@ export async function expectMediaFlow(page, kinds = ['audio', 'video']) {
 
   for (const kind of kinds) {
     await expect
-      .poll(async () => (await getReceivedMedia(page))[kind], `received ${kind}`)
+      .poll(async () => (await getReceivedMedia(page))[kind], {
+        intervals: [POLL_INTERVAL_MS],
+        message: `received ${kind}`,
+      })
       .toBeGreaterThan(initialMedia[kind] + 2);
   }
 }

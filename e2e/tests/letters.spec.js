@@ -209,7 +209,8 @@ test('counts 1,000 unread letters, and reads one from a later page', async ({ op
   await insertLetterCopies(server.database, letter, 999);
 
   const phone = await openPhone(patient);
-  const olderRow = getButton(phone, /^Unread, Letter \d{3},/);
+  // The first page ends at letter 49. A role query would compute the accessible name of every rendered row.
+  const olderRow = phone.getByText(/^Letter ([5-9]\d|\d{3})$/);
 
   await expect(getButton(phone, /^Letters/)).toContainText('1000 unread');
   await openLetters(phone);

@@ -1,7 +1,8 @@
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../server/src/time.js';
 import { createBookedPatient } from '../../server/test/support/appointments.js';
 import { listReminderTimes, openAppointment, pressButton } from '../support/appointments.js';
-import { callFake, expect, getVisibleText, test } from '../support/fixtures.js';
+import { callFake, expect, getVisibleText, signIn, test } from '../support/fixtures.js';
+import { confirmSignOut, openSettings } from '../support/settings.js';
 
 const chooseReminder = (phone, name) => phone.getByRole('checkbox', { name }).click();
 
@@ -73,6 +74,19 @@ test('denied notifications are explained, and allowing them schedules the remind
 
   await expect(notice).toBeHidden();
   await expectReminders(phone, appointment.start, [HOUR_MS]);
+});
+
+test('Sign out cancels the reminders, and signing in schedules them again', async ({ openPhone, server }) => {
+  const { appointment, patient, phone } = await openRemindedPhone({ openPhone, server });
+
+  await pressButton(phone, 'Back');
+  await openSettings(phone);
+  await pressButton(phone, 'Sign out');
+  await confirmSignOut(phone);
+  await expectReminders(phone, appointment.start, []);
+  await signIn(phone, patient);
+
+  await expectReminders(phone, appointment.start, [DAY_MS]);
 });
 
 test('reminders follow the setting, and end with the login', async ({ openPhone, server }) => {

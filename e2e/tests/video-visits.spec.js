@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '../../server/src/time.js';
+import { DAY_MS } from '../../server/src/time.js';
 import { addWaitingPatient, createVideoVisit, reportPresence } from '../../server/test/support/clinic.js';
 import { pressButton } from '../support/appointments.js';
 import { test as baseTest, callFake, expect, getVisibleText } from '../support/fixtures.js';
@@ -219,21 +219,31 @@ test('checks the camera and microphone days before the visit', async ({ openVisi
   await expect.poll(() => countLiveTracks(phone)).toBe(0);
 });
 
-test('enables Join on an open detail when the window opens, and asks before Back leaves', async ({
+test('announces an arrival on another screen, and asks before Back leaves the waiting room', async ({
+  openTablet,
   openVisitAppointment,
   server,
 }) => {
-  const { appointment, patient } = await createVideoVisit(server, { leadMs: 15 * MINUTE_MS });
-  const phone = await openVisitAppointment(patient, { hasClock: true });
+  const { clinician, patient } = await createVideoVisit(server);
+  const [phone, tablet] = await Promise.all([openVisitAppointment(patient), openTablet(clinician)]);
 
-  await expect(phone.getByRole('button', { name: /^Join from/ })).toBeDisabled();
-  server.clock.setTime(appointment.joinOpensAt);
-  await phone.clock.fastForward(5 * MINUTE_MS);
-  await enterWaitingRoom(phone);
+  await Promise.all([enterWaitingRoom(phone), expectText(tablet, 'Margaret Hughes is in your waiting room')]);
 
   await pressButton(phone, 'Back');
   await phone.getByRole('dialog').getByRole('button', { name: 'Leave' }).click();
   await expectAppointment(phone);
+});
+
+test('notifies a patient who is admitted in the background, until they return', async ({ openVisit }) => {
+  const { phone, tablet } = await openVisit();
+  const listNotifications = () => callFake(phone, 'notifications', 'listDisplayed');
+
+  await callFake(phone, 'appState', 'setState', 'background');
+  await admitPatient(tablet);
+  await expect.poll(listNotifications).toMatchObject([{ title: 'Your video visit is starting' }]);
+
+  await callFake(phone, 'appState', 'setState', 'active');
+  await expect.poll(listNotifications).toEqual([]);
 });
 
 test('brings a patient from Help to the call, and moves it to a second device', async ({

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
 import { Button, Card, Stack, Text } from '..';
 import { isAppointmentOpen } from '../../domain/appointments';
 import { useUser } from '../../hooks/use-user';
 import { t } from '../../i18n';
 import { ROUTES } from '../../navigation/routes';
+import { spacing } from '../../theme';
 
 function DetailSection({ children, text, title }) {
   return (
@@ -32,6 +34,7 @@ function PhoneSection() {
       <Button
         isCompact
         label={t(phone ? 'appointments.detail.changePhoneNumber' : 'appointments.detail.addPhoneNumber')}
+        style={styles.link}
         variant="link"
         onPress={() => navigation.navigate(ROUTES.editProfile)}
       />
@@ -52,3 +55,8 @@ export function AttendanceDetails({ appointment }) {
     </Card>
   ) : null;
 }
+
+const styles = StyleSheet.create({
+  // The target extends into the space below it.
+  link: { marginBottom: -spacing.md },
+});

@@ -48,7 +48,12 @@ export function ClinicianAppointmentRow(props) {
   return (
     <Stack gap="md" style={styles.row}>
       <Row wrap align="flex-start" gap="md" justify="flex-end">
-        <AppointmentSummary isDetailed appointment={appointment} now={now} style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}>
+        <AppointmentSummary
+          isDetailed
+          appointment={appointment}
+          now={now}
+          style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}
+        >
           {detailLines.length > 0 ? <Text variant="detail">{detailLines.join('\n')}</Text> : null}
         </AppointmentSummary>
         <Row wrap gap="xs" style={styles.actions}>

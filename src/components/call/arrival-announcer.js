@@ -3,21 +3,23 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { listArrivals } from '../../domain/video-visits';
 import { useClinic } from '../../hooks/use-clinic';
 import { useFeedback } from '../../hooks/use-feedback';
+import { useIsInCall } from '../../hooks/use-is-in-call';
 import { useUser } from '../../hooks/use-user';
 import { t } from '../../i18n';
 import { isClinicShown } from './clinic-route';
 
-/** Tells a clinician who is on another screen that a patient has entered their waiting room. */
+/** Tells a clinician who is on another screen, or in a call, that a patient has entered their waiting room. */
 export function ArrivalAnnouncer({ state }) {
   const { id: userId } = useUser();
   const { showToast } = useFeedback();
+  const isInCall = useIsInCall();
   const visits = useClinic().currentData?.visits;
   const previousVisitsRef = useRef(visits);
 
   const announceArrivals = useEffectEvent((previousVisits, currentVisits) => {
     const arrivals = listArrivals(previousVisits, currentVisits, userId);
 
-    if (arrivals.length > 0 && !isClinicShown(state)) {
+    if (arrivals.length > 0 && (isInCall || !isClinicShown(state))) {
       showToast(t('call.clinic.arrival', { count: arrivals.length, name: arrivals[0].patient.displayName }));
     }
   });

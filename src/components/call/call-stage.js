@@ -60,7 +60,13 @@ export function CallStage({ call, end, failure, fit, headingLevel, remote, selfV
       <VideoScrim />
       <Row align="flex-start" gap="md" style={styles.header}>
         <Stack fill>
-          <Text color="onPrimary" headingLevel={headingLevel} numberOfLines={2} variant="heading">
+          <Text
+            color="onPrimary"
+            headingLevel={headingLevel}
+            maxFontSizeMultiplier={1.4}
+            numberOfLines={2}
+            variant="heading"
+          >
             {remote.displayName}
           </Text>
           <CallTimer call={call} prefix={remote.identity} />

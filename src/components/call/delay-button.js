@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useAction } from '../../hooks/use-action';
+import { useLayout } from '../../hooks/use-layout';
 import { t } from '../../i18n';
 import { useSetClinicDelayMutation } from '../../store/api/clinic-api';
 import { Button } from '../button';
@@ -12,8 +12,10 @@ import { Text } from '../text';
 
 const DELAYS_MIN = [0, 5, 10, 15, 20, 30, 45, 60];
 const DIALOG_WIDTH = 560;
+const MIN_OPTION_WIDTH = 116;
 
 function DelayDialog({ delayMin, onDismiss }) {
+  const { fontScale } = useLayout();
   const [setClinicDelay] = useSetClinicDelayMutation();
   const [saveDelay] = useAction(async (value) => {
     await setClinicDelay(value).unwrap();
@@ -35,7 +37,7 @@ function DelayDialog({ delayMin, onDismiss }) {
             isInline
             isSelected={value === delayMin}
             label={value === 0 ? t('call.delay.onTime') : t('call.delay.minutes', { count: value })}
-            style={styles.option}
+            style={{ flexBasis: MIN_OPTION_WIDTH * fontScale, flexGrow: 1 }}
             onPress={() => saveDelay(value)}
           />
         ))}
@@ -60,7 +62,3 @@ export function DelayButton({ delayMin }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  option: { flexBasis: 116, flexGrow: 1 },
-});

@@ -41,7 +41,7 @@ function CallTile({ call, corner, onMove, onOpen, visit }) {
       {status ? null : <RemoteVideo fit="contain" link={call.link} />}
       <VideoScrim />
       <Row gap="sm" justify="space-between">
-        <Text color="onPrimary" numberOfLines={1} variant="label">
+        <Text color="onPrimary" maxFontSizeMultiplier={1.4} numberOfLines={1} variant="label">
           {displayName}
         </Text>
         <Stack>

@@ -8,12 +8,17 @@ import { CareTeamContact } from '../care-team-contact';
 import { CallStage } from './call-stage';
 
 const SELF_VIEW_HEIGHT_SHARE = 0.17;
+const SELF_VIEW_WIDTH_SHARE = 0.28;
 const SELF_VIEW_ASPECT_RATIO = 3 / 4;
 
 export function PatientCall({ call }) {
   const { room } = useObservableState(call);
-  const { height } = useWindowDimensions();
+  const { height, width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const selfViewWidth = Math.min(
+    width * SELF_VIEW_WIDTH_SHARE,
+    height * SELF_VIEW_HEIGHT_SHARE * SELF_VIEW_ASPECT_RATIO,
+  );
   const displayName = room.clinician?.displayName ?? room.clinicianName;
 
   return (
@@ -24,7 +29,7 @@ export function PatientCall({ call }) {
       fit="cover"
       headingLevel={1}
       remote={{ displayName, shortName: getShortName(displayName) }}
-      selfViewSize={{ aspectRatio: SELF_VIEW_ASPECT_RATIO, height: height * SELF_VIEW_HEIGHT_SHARE }}
+      selfViewSize={{ aspectRatio: SELF_VIEW_ASPECT_RATIO, width: selfViewWidth }}
       style={{ flex: 1, paddingBottom: insets.bottom, paddingTop: insets.top }}
     />
   );

@@ -1,3 +1,4 @@
+import { useLayout } from '../../hooks/use-layout';
 import { IconCircle } from '../avatar';
 import { Card } from '../card';
 import { Row, Stack } from '../layout';
@@ -5,10 +6,12 @@ import { Text } from '../text';
 
 /** A state that changes while the user watches, so it is announced. `children` goes under the message. */
 export function StatusCard({ children, icon, message, title, tone }) {
+  const { hasLargeText } = useLayout();
+
   return (
     <Card>
       <Row align={message ? 'flex-start' : 'center'} gap="md">
-        <IconCircle icon={icon} tone={tone} />
+        {hasLargeText ? null : <IconCircle icon={icon} tone={tone} />}
         <Stack fill gap="sm">
           <Stack aria-live="polite" role="status">
             <Text variant="strong">{title}</Text>

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { formatTime, SECOND_MS } from '../../domain/dates';
 import { countWaitingMinutes, getVisitState, isDeviceBlocked } from '../../domain/video-visits';
 import { useClinicianCall } from '../../hooks/use-clinician-call';
+import { useLayout } from '../../hooks/use-layout';
 import { useNow } from '../../hooks/use-now';
 import { useUser } from '../../hooks/use-user';
 import { t } from '../../i18n';
@@ -14,6 +15,8 @@ import { Chip } from '../chip';
 import { Row, Stack } from '../layout';
 import { Text } from '../text';
 import { Touchable } from '../touchable';
+
+const TIME_COLUMN_WIDTH = 64;
 
 const STATE_CHIPS = {
   away: { icon: 'wifi-off', tone: 'neutral' },
@@ -64,13 +67,14 @@ function VisitAction({ state, visit }) {
 export function VisitRow({ visit }) {
   const navigation = useNavigation();
   const { id: userId } = useUser();
+  const { fontScale } = useLayout();
   const { clinicianId, patient, room, start } = visit;
   const state = getVisitState(visit);
   const host = state === 'inCall' ? room.clinician : { displayName: room.clinicianName, userId: clinicianId };
 
   return (
     <Row gap="sm">
-      <Text style={styles.time} variant="label">
+      <Text style={[styles.time, { minWidth: TIME_COLUMN_WIDTH * fontScale }]} variant="label">
         {formatTime(start)}
       </Text>
       <Touchable
@@ -99,7 +103,7 @@ export function VisitRow({ visit }) {
 }
 
 const styles = StyleSheet.create({
-  action: { maxWidth: 112, paddingHorizontal: spacing.md },
+  action: { paddingHorizontal: spacing.md },
   summary: { flex: 1, gap: spacing.xs, paddingVertical: spacing.md },
-  time: { flexShrink: 0, minWidth: 64 },
+  time: { flexShrink: 0 },
 });

@@ -9,7 +9,10 @@ const MIN_BUTTON_WIDTH = 140;
 export function FileActions({ loadFile }) {
   const { fontScale, isClinician } = useLayout();
   const { canShare, download, isDownloading, isSharing, share } = useFileActions(loadFile);
-  const buttonProps = { style: isClinician ? null : { flexBasis: MIN_BUTTON_WIDTH * fontScale, flexGrow: 1 }, variant: 'secondary' };
+  const buttonProps = {
+    style: isClinician ? null : { flexBasis: MIN_BUTTON_WIDTH * fontScale, flexGrow: 1 },
+    variant: 'secondary',
+  };
 
   return (
     <Row wrap gap="sm">
