@@ -220,13 +220,15 @@ test('checks the camera and microphone days before the visit', async ({ openVisi
 });
 
 test('announces an arrival on another screen, and asks before Back leaves the waiting room', async ({
-  openTablet,
+  openClinic,
   openVisitAppointment,
   server,
 }) => {
   const { clinician, patient } = await createVideoVisit(server);
-  const [phone, tablet] = await Promise.all([openVisitAppointment(patient), openTablet(clinician)]);
+  const [phone, tablet] = await Promise.all([openVisitAppointment(patient), openClinic(clinician)]);
 
+  await expectText(tablet, 'Not here yet');
+  await tablet.getByRole('link', { name: /^Worklist/ }).click();
   await Promise.all([enterWaitingRoom(phone), expectText(tablet, 'Margaret Hughes is in your waiting room')]);
 
   await pressButton(phone, 'Back');
