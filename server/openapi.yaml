@@ -345,7 +345,7 @@ paths:
           $ref: "#/components/schemas/Id"
     post:
       operationId: completeAppointment
-      summary: Marks an open or missed appointment completed.
+      summary: Marks an appointment completed, including a missed or cancelled one.
       x-access: clinician
       responses:
         "200":
