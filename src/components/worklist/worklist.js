@@ -1,10 +1,11 @@
-import { useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useEffect, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { Button, EmptyState, Notice, PagedList, Row, Stack, Text } from '..';
 import { useLayout } from '../../hooks/use-layout';
 import { t } from '../../i18n';
 import {
+  dropLaterWorklistPages,
   useCountWorklistItemsQuery,
   useListWorklistItemsInfiniteQuery,
   WORKLIST_POLLING,
@@ -13,6 +14,8 @@ import { selectConnection } from '../../store/connection-slice';
 import { spacing } from '../../theme';
 import { WorklistCounts } from './worklist-counts';
 import { WorklistRow } from './worklist-row';
+
+const TOP_OFFSET_LIMIT = 400;
 
 const renderItem = (item) => <WorklistRow item={item} />;
 
@@ -27,6 +30,28 @@ function NotLiveNotice() {
       tone="error"
     />
   ) : null;
+}
+
+/** A refetch requests each loaded page in turn. New flags appear at the top, so there only the first page is kept. */
+function ItemList({ kind, query, ...props }) {
+  const dispatch = useDispatch();
+  const [isAtTop, setIsAtTop] = useState(true);
+  const hasLaterPages = query.currentData?.pages.length > 1;
+
+  useEffect(() => {
+    if (isAtTop && hasLaterPages) {
+      dispatch(dropLaterWorklistPages({ kind }));
+    }
+  }, [dispatch, hasLaterPages, isAtTop, kind]);
+
+  return (
+    <PagedList
+      query={query}
+      renderItem={renderItem}
+      onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y < TOP_OFFSET_LIMIT)}
+      {...props}
+    />
+  );
 }
 
 export function Worklist() {
@@ -60,7 +85,7 @@ export function Worklist() {
           ) : null}
         </Stack>
       </Stack>
-      <PagedList key={kind} empty={empty} query={query} renderItem={renderItem} />
+      <ItemList key={kind} empty={empty} kind={kind} query={query} />
     </>
   );
 }

@@ -23,4 +23,11 @@ const worklistApi = api.injectEndpoints({
   }),
 });
 
+export function dropLaterWorklistPages(filter) {
+  return worklistApi.util.updateQueryData('listWorklistItems', filter, ({ pageParams, pages }) => {
+    pageParams.splice(1);
+    pages.splice(1);
+  });
+}
+
 export const { useCountWorklistItemsQuery, useListWorklistItemsInfiniteQuery } = worklistApi;
