@@ -5,6 +5,9 @@ import {
   createMonitoredPatient,
   postReading,
 } from '../../server/test/support/monitoring.js';
+import { assignQuestionnaire } from '../../server/test/support/questionnaires.js';
+import { assignPlan } from '../../server/test/support/recovery.js';
+import { createGoal } from '../../server/test/support/self-management.js';
 import { captureScreen, failRequests, stallRequests, test } from '../support/capture.js';
 import { callFake } from '../support/fixtures.js';
 import {
@@ -14,8 +17,10 @@ import {
   refuseReadings,
   saveDueReading,
   saveReading,
+  waitForNotSentNotice,
   waitForText,
 } from '../support/monitoring.js';
+import { openSelfManagement } from '../support/self-management.js';
 
 const ASSIGNMENTS_URL_PATTERN = /measure-assignments/;
 
@@ -26,6 +31,8 @@ test('with history', async ({ openPhone, sample }) => {
 
   await getButton(phone, 'Add Weight').waitFor();
   await captureScreen(phone, 'monitoring/home');
+  await getButton(phone, /^Daily steps/).evaluate((row) => row.scrollIntoView());
+  await captureScreen(phone, 'monitoring/home-goals');
   await getButton(phone, /^Recovery plan/).click();
   await phone.getByRole('tab', { name: 'Recovery', selected: true }).waitFor();
   await openTab(phone, 'Monitoring');
@@ -162,6 +169,34 @@ test('not sent', async ({ openPhone, server }) => {
   await captureScreen(phone, 'monitoring/not-sent-dismiss');
   await getButton(phone, 'Dismiss').click();
   await captureScreen(phone, 'monitoring/not-sent-empty');
+});
+
+test('not sent, with every kind of entry', async ({ openPhone, server }) => {
+  const group = await server.createCareGroup();
+
+  await Promise.all([assignPlan(group), assignQuestionnaire(group), createGoal(group)]);
+
+  const phone = await openPhone(group.patient);
+
+  await failRequests(phone, /\/(draft|completion|entries\/.*|diary-entries\/.*)$/);
+  await getButton(phone, 'Start Weekly check-in').click();
+  await phone.getByRole('radio', { name: '4' }).click();
+  await getButton(phone, 'Back').first().click();
+  await getButton(phone, /^Daily steps/).click();
+  await phone.getByRole('textbox').fill('1,800');
+  await getButton(phone, 'Save').click();
+  await openTab(phone, 'Recovery');
+  await phone.getByRole('checkbox', { exact: true, name: 'Step 1' }).click();
+  await openSelfManagement(phone, 'Diary');
+  await getButton(phone, /^Add/).click();
+  await phone.getByRole('radio', { name: '6' }).click();
+  await phone.getByRole('checkbox', { name: 'Swelling' }).click();
+  await getButton(phone, /^Save/).click();
+  await getButton(phone, 'Back').click();
+  await openTab(phone, 'Home');
+  await waitForNotSentNotice(phone, '4 entries were not sent');
+  await getButton(phone, 'See what was not sent').click();
+  await captureScreen(phone, 'monitoring/not-sent-kinds');
 });
 
 for (const [state, interceptRequests] of Object.entries({ error: failRequests, loading: stallRequests })) {

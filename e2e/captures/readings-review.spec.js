@@ -83,6 +83,20 @@ test('readings', async ({ openTablet, sample }) => {
   await captureWhenShown(tablet, 'Systolic above', 'measure-edit');
 });
 
+for (const [state, interceptRequests] of Object.entries({ error: failRequests, loading: stallRequests })) {
+  test(`readings and access log, ${state}`, async ({ openTablet, server }) => {
+    const { clinician, patient } = await createBpGroup(server);
+    const tablet = await openTablet(clinician, {
+      path: `/patients/${patient.id}`,
+      prepare: (page) => interceptRequests(page, /\/(readings|audit-events)\?/),
+    });
+
+    await captureWhenShown(tablet, 'Once a day', `readings-${state}`);
+    await tablet.goto(`/patients/${patient.id}/access-log`);
+    await captureWhenShown(tablet, 'Everyone', `access-log-${state}`);
+  });
+}
+
 test('assigning', async ({ openTablet, server }) => {
   const { clinician, patient } = await server.createCareGroup();
   const tablet = await openTablet(clinician, { path: `/patients/${patient.id}` });

@@ -1,5 +1,5 @@
 import { sql } from '../../server/src/database/sql.js';
-import { getVisibleText } from './fixtures.js';
+import { callFake, expect, getVisibleText } from './fixtures.js';
 
 export const READINGS_URL_PATTERN = /\/readings$/;
 export const OUT_OF_RANGE_NOTICE =
@@ -47,12 +47,20 @@ export function waitForText(page, text) {
   return getVisibleText(page, text).first().waitFor();
 }
 
+/** Returns to the foreground, which cuts the queue's backoff short, until the notice has `title`. */
+export function waitForNotSentNotice(phone, title) {
+  return expect(async () => {
+    await callFake(phone, 'appState', 'setState', 'active');
+    await expect(getVisibleText(phone, title)).toBeVisible({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+}
+
 /** Stores `count` blood pressure readings, `intervalHours` apart, the latest that long ago. */
-export function insertReadingHistory(server, assignment, { count, intervalHours }) {
+export function insertReadingHistory(server, assignment, { count, flag = 'none', intervalHours }) {
   return server.database.queryRows(sql`
     INSERT INTO readings (id, patient_id, assignment_id, value1, value2, taken_at, synced_at, flag, entered_offline)
     SELECT gen_random_uuid(), ${assignment.patientId}, ${assignment.id},
-      120 + position % 30, 70 + position % 17, taken_at, taken_at, 'none', false
+      120 + position % 30, 70 + position % 17, taken_at, taken_at, ${flag}, false
     FROM generate_series(1, ${count}::int) AS position,
       LATERAL (SELECT ${server.clock.now()}::timestamptz - position * ${intervalHours}::float * interval '1 hour'
         AS taken_at) AS times`);

@@ -1,4 +1,3 @@
-import { sql } from '../../server/src/database/sql.js';
 import { createMonitoredPatient, saveReading } from '../../server/test/support/monitoring.js';
 
 /** A care group whose patient records blood pressure, flagged above 160. */
@@ -16,12 +15,4 @@ export function saveBp(group, text, { ageMs = 0, ...fields } = {}) {
 /** Makes the page's WebSocket connections fail. For the `prepare` option of `openTablet`. */
 export function refuseSockets(page) {
   return page.routeWebSocket(/realtime/, (socket) => socket.close());
-}
-
-/** Inserts `count` unreviewed blood pressures, two a day until now, without the API. */
-export function insertReadingHistory(server, { id, patientId }, { count, value1 }) {
-  return server.database.queryRow(sql`
-    INSERT INTO readings (id, patient_id, assignment_id, value1, value2, taken_at, flag, entered_offline, synced_at)
-    SELECT gen_random_uuid(), ${patientId}, ${id}, ${value1}, 78, taken_at, 'none', false, taken_at
-    FROM generate_series(1, ${count}) AS n, LATERAL (SELECT now() - n * interval '12 hours' AS taken_at) AS times`);
 }

@@ -17,10 +17,13 @@ import {
   refuseReadings,
   saveDueReading,
   saveReading,
+  waitForNotSentNotice,
   waitForText,
 } from '../support/monitoring.js';
 
 const BLOOD_PRESSURE = { highAlert: 160, type: 'bp' };
+// For a test in which a saved reading completes the day's task, and so must not cross midnight.
+const MORNING = '2027-06-15T08:00:00Z';
 
 const setOffline = (phone, isOffline) => callFake(phone, 'network', 'setOffline', isOffline);
 const expectText = (page, text) => expect(getVisibleText(page, text, { exact: true }).first()).toBeVisible();
@@ -71,6 +74,8 @@ test('acceptance check 5: offline reading, pending across a restart and then see
   openTablet,
   server,
 }) => {
+  server.clock.setTime(MORNING);
+
   const group = await createMonitoredPatient(server);
   const tablet = await openRecord(openTablet, group);
   const phone = await openPhone(group.patient);
@@ -96,6 +101,8 @@ test('acceptance check 5: offline reading, pending across a restart and then see
 });
 
 test('a double tap on Save stores one reading, which becomes Seen on review', async ({ openPhone, server }) => {
+  server.clock.setTime(MORNING);
+
   const { clinician, patient } = await createMonitoredPatient(server, { type: 'pain' });
   const phone = await openPhone(patient);
   const posts = [];
@@ -150,11 +157,7 @@ test('of two readings that keep failing, one is retried and the other dismissed'
     await getButton(phone, 'Done').click();
   }
   await getButton(phone, 'Back').click();
-  // Each return to the foreground cuts a backoff short.
-  await expect(async () => {
-    await callFake(phone, 'appState', 'setState', 'active');
-    await expect(getVisibleText(phone, '2 entries were not sent')).toBeVisible({ timeout: 100 });
-  }).toPass({ intervals: [0] });
+  await waitForNotSentNotice(phone, '2 entries were not sent');
   await restoreRequests();
 
   await getButton(phone, 'See what was not sent').click();
@@ -167,6 +170,8 @@ test('of two readings that keep failing, one is retried and the other dismissed'
 });
 
 test('Home shows a flag that the server raised with newer thresholds', async ({ openPhone, server }) => {
+  server.clock.setTime(MORNING);
+
   const { assignment, clinician, patient } = await createMonitoredPatient(server, BLOOD_PRESSURE);
   const phone = await openPhone(patient);
 

@@ -1,5 +1,7 @@
 import moment from 'moment';
 
+export const MAX_CHART_DAY_COUNT = 90;
+
 const STEP_FACTORS = [1, 2, 5, 10];
 const MAX_INTERVAL_COUNT = 5;
 const TRIANGLE_RADIUS = 7;

@@ -1,8 +1,6 @@
 import { HOUR_MS } from './dates';
 import { isFlagged } from './readings';
 
-export const THRESHOLD_NAMES = ['lowAlert', 'highAlert', 'diastolicLowAlert', 'diastolicHighAlert'];
-
 /** Whether a reading reached the server so long after it was taken that a clinician must see both times. */
 export function isReceivedLate({ syncedAt, takenAt }) {
   return Date.parse(syncedAt) - Date.parse(takenAt) > HOUR_MS;

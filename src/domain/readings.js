@@ -1,3 +1,7 @@
+import { t } from '../i18n';
+
+export const THRESHOLD_NAMES = ['lowAlert', 'highAlert', 'diastolicLowAlert', 'diastolicHighAlert'];
+
 const MAX_UNCONFIRMED_WEIGHT_CHANGE_KG = 5;
 const MEASURE_ICONS = {
   bp: 'heart-pulse',
@@ -56,8 +60,19 @@ export function computeFlag(values, thresholds) {
   return computeValueFlags(values, thresholds).find((flag) => flag !== 'none') ?? 'none';
 }
 
-export function pickThresholds({ diastolicHighAlert, diastolicLowAlert, highAlert, lowAlert }) {
-  return { diastolicHighAlert, diastolicLowAlert, highAlert, lowAlert };
+export function pickThresholds(thresholds) {
+  return Object.fromEntries(THRESHOLD_NAMES.map((name) => [name, thresholds[name]]));
+}
+
+/** Returns `[{ label, name, value }]` for each threshold that is set. `type` is the measure's. */
+export function listThresholds(thresholds, type) {
+  return THRESHOLD_NAMES.filter((name) => thresholds[name] != null).map((name) => {
+    const value = thresholds[name];
+    // A low systolic threshold lies among the diastolic values, so its label names the series.
+    const key = name === 'lowAlert' && type === 'bp' ? 'systolicLowAlert' : name;
+
+    return { label: t(`monitoring.chart.${key}`, { value }), name, value };
+  });
 }
 
 /** One of notSent, waiting, sent and seen. Only a reading that is still in the queue has a `queueItem`. */

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { parseNumber } from '../domain/parse-number';
-import { THRESHOLD_NAMES } from '../domain/reading-review';
+import { THRESHOLD_NAMES } from '../domain/readings';
 import { t } from '../i18n';
 import { buildNumberSchema, buildRequiredTextSchema } from './schemas';
 

@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import { getPeriodStart } from '../domain/chart-geometry';
+import { getPeriodStart, MAX_CHART_DAY_COUNT } from '../domain/chart-geometry';
 import { buildMeasure, compactReading } from '../domain/measures';
 import {
   useListMeasureAssignmentsQuery,
@@ -18,7 +18,6 @@ import {
 import { useNow } from './use-now';
 import { useUser } from './use-user';
 
-const CACHED_DAY_COUNT = 90;
 const OLDER_PAGE_SIZE = 100;
 
 /** The patient's measures from the cache and the queue. `query` is the request that refreshes the assignments. */
@@ -32,7 +31,7 @@ export function useMeasures() {
 
 /** The state of the cached readings, which start at the instant `from`. */
 export function useReadingCache() {
-  const from = new Date(getPeriodStart(useNow(), CACHED_DAY_COUNT)).toISOString();
+  const from = new Date(getPeriodStart(useNow(), MAX_CHART_DAY_COUNT)).toISOString();
 
   return {
     from,

@@ -1,5 +1,6 @@
 import { createInstance } from 'i18next';
 
+import { accessLog } from './en/access-log';
 import { activation } from './en/activation';
 import { appointments } from './en/appointments';
 import { auth } from './en/auth';
@@ -11,6 +12,7 @@ import { monitoring } from './en/monitoring';
 import { navigation } from './en/navigation';
 import { patients } from './en/patients';
 import { questionnaires } from './en/questionnaires';
+import { readingsExport } from './en/readings-export';
 import { readingsReview } from './en/readings-review';
 import { recovery } from './en/recovery';
 import { resources } from './en/resources';
@@ -21,6 +23,7 @@ import { team } from './en/team';
 import { worklist } from './en/worklist';
 
 const translation = {
+  accessLog,
   activation,
   appointments,
   auth,
@@ -32,6 +35,7 @@ const translation = {
   navigation,
   patients,
   questionnaires,
+  readingsExport,
   readingsReview,
   recovery,
   resources,

@@ -46,14 +46,15 @@ export function HomeBar() {
 export function HomeGreeting() {
   const navigation = useNavigation();
   const now = useNow();
-  const { isCramped } = useLayout();
+  const { hasLargeText, isCramped } = useLayout();
+  const Container = hasLargeText ? Stack : Row;
   const { displayName } = useUser();
   const recovery = useRecoverySummary();
 
   return (
     <View style={styles.greeting}>
-      <Row gap="md" style={styles.greetingContent}>
-        <Stack fill gap="xs">
+      <Container align={hasLargeText ? 'flex-start' : 'center'} gap="md" style={styles.greetingContent}>
+        <Stack fill={!hasLargeText} gap="xs" style={styles.greetingText}>
           <Text color="onPrimarySecondary" variant="detail">
             {formatDay(now, now)}
           </Text>
@@ -74,7 +75,7 @@ export function HomeGreeting() {
             <ProgressRing isInverse label={t('home.recoveryProgress')} percentage={recovery.percentage} />
           </Touchable>
         ) : null}
-      </Row>
+      </Container>
     </View>
   );
 }
@@ -94,4 +95,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     width: '100%',
   },
+  greetingText: { maxWidth: '100%' },
 });

@@ -21,7 +21,7 @@ const SPARKLINE_VALUE_COUNT = 8;
 const NARROW_SPARKLINE_WIDTH = 64;
 
 function LastReading({ measure: { assignment, lastReading, validReadings }, now }) {
-  const { isCramped } = useLayout();
+  const { hasLargeText, isCramped } = useLayout();
   const values = validReadings.slice(0, SPARKLINE_VALUE_COUNT).map(({ value1 }) => value1);
 
   return (
@@ -33,13 +33,16 @@ function LastReading({ measure: { assignment, lastReading, validReadings }, now 
           <FlagChip flag={lastReading.flag} />
         </Row>
       </Stack>
-      <Sparkline values={values.reverse()} width={isCramped ? NARROW_SPARKLINE_WIDTH : undefined} />
+      {hasLargeText ? null : (
+        <Sparkline values={values.reverse()} width={isCramped ? NARROW_SPARKLINE_WIDTH : undefined} />
+      )}
     </Row>
   );
 }
 
 export function MeasureCard({ measure, now, onPress }) {
   const { assignment, lastReading, validReadings } = measure;
+  const { hasLargeText } = useLayout();
   const isDue = isMeasureDue(measure, now);
   // A backdated reading is not the last one, and the patient must still see that it is waiting.
   const statusReading = validReadings.find(({ queueItem }) => queueItem) ?? (isDue ? null : lastReading);
@@ -47,7 +50,9 @@ export function MeasureCard({ measure, now, onPress }) {
   return (
     <Card gap="sm" onPress={onPress}>
       <Row gap="md">
-        <IconCircle icon={getMeasureIcon(assignment.type)} tone={assignment.active ? 'primary' : 'neutral'} />
+        {hasLargeText ? null : (
+          <IconCircle icon={getMeasureIcon(assignment.type)} tone={assignment.active ? 'primary' : 'neutral'} />
+        )}
         <Row fill wrap justify="space-between" style={styles.wrappedLine}>
           <Text variant="strong">{assignment.label}</Text>
           <Row wrap gap="xs" style={styles.chips}>

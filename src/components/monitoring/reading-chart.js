@@ -7,7 +7,7 @@ import {
   formatReadingWithUnit,
   isFlagged,
   isValidReading,
-  pickThresholds,
+  listThresholds,
 } from '../../domain/readings';
 import { useNow } from '../../hooks/use-now';
 import { t } from '../../i18n';
@@ -16,17 +16,12 @@ import { TimeSeriesChart } from '../charts/time-series-chart';
 const AXIS_VALUES = { pain: [0, 10], spo2: [100] };
 const MAX_GAP_DAYS = { daily: 7, twice_daily: 7, weekly: 21 };
 
-function listThresholds(assignment) {
-  // A low systolic threshold lies among the diastolic values, so its label names the series.
-  const getLabelKey = (name) => (name === 'lowAlert' && assignment.type === 'bp' ? 'systolicLowAlert' : name);
-
-  return Object.entries(pickThresholds(assignment))
-    .filter(([, value]) => value != null)
-    .map(([name, value]) => ({
-      label: t(`monitoring.chart.${getLabelKey(name)}`, { value }),
-      tone: name.startsWith('diastolic') ? 'secondSeries' : 'warning',
-      value,
-    }));
+function buildThresholdLines(assignment) {
+  return listThresholds(assignment, assignment.type).map(({ label, name, value }) => ({
+    label,
+    tone: name.startsWith('diastolic') ? 'secondSeries' : 'warning',
+    value,
+  }));
 }
 
 // A reading carries the thresholds that flagged it, so the marker is on the value that was outside them.
@@ -75,7 +70,7 @@ export function ReadingChart({ assignment, dayCount, height, readings }) {
       minStep={assignment.decimalPlaces === 1 ? 0.5 : 10 ** -assignment.decimalPlaces}
       points={points}
       seriesLabels={assignment.type === 'bp' ? [t('monitoring.chart.systolic'), t('monitoring.chart.diastolic')] : []}
-      thresholds={listThresholds(assignment)}
+      thresholds={buildThresholdLines(assignment)}
       to={Math.max(now, points.at(-1)?.time ?? now)}
     />
   );

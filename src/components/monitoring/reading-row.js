@@ -3,16 +3,13 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatDayAndTime } from '../../domain/dates';
-import { isEnteredInError } from '../../domain/readings';
-import { t } from '../../i18n';
 import { ROUTES } from '../../navigation/routes';
 import { spacing } from '../../theme';
-import { Chip } from '../chip';
 import { Row, Stack } from '../layout';
 import { Text } from '../text';
 import { Touchable } from '../touchable';
 import { DeliveryChip } from './delivery-chip';
-import { FlagChip } from './flag-chip';
+import { ReadingChips } from './reading-chips';
 import { ReadingValue } from './reading-value';
 
 /** `today` is a calendar date instead of an instant, so a row renders again only when the day changes. */
@@ -27,8 +24,7 @@ export const ReadingRow = memo(function ReadingRow({ assignment, reading, today 
         <Text variant="detail">{formatDayAndTime(reading.takenAt, today)}</Text>
       </Stack>
       <Row wrap gap="xs" style={styles.chips}>
-        <FlagChip flag={reading.flag} />
-        {isEnteredInError(reading) ? <Chip icon="cancel" label={t('monitoring.inError.status')} /> : null}
+        <ReadingChips reading={reading} />
         <DeliveryChip reading={reading} />
       </Row>
     </Touchable>

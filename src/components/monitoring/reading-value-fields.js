@@ -2,6 +2,7 @@ import { useController, useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { formatReadingValue } from '../../domain/readings';
+import { useLayout } from '../../hooks/use-layout';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { Field, FieldError } from '../field';
@@ -17,11 +18,11 @@ function getInputMode({ decimalPlaces, minValue }) {
   return decimalPlaces > 0 ? 'decimal' : 'numeric';
 }
 
-function ValueInput({ assignment, control, label, name, ...props }) {
+function ValueInput({ assignment, control, label, name, style, ...props }) {
   const { field, fieldState } = useController({ control, name });
 
   return (
-    <Field label={label} style={styles.field}>
+    <Field label={label} style={style}>
       <TextInput
         ref={field.ref}
         isLarge
@@ -43,6 +44,9 @@ function ValueInput({ assignment, control, label, name, ...props }) {
 /** The large inputs. Errors span the row, because half of it is too narrow for them. */
 export function ReadingValueFields({ form: { control, setFocus }, measure: { assignment, lastReading } }) {
   const { errors } = useFormState({ control });
+  const { hasLargeText } = useLayout();
+  const Container = hasLargeText ? Stack : Row;
+  const inputProps = { assignment, control, style: hasLargeText ? null : styles.field };
   const isBloodPressure = assignment.type === 'bp';
   const labels = isBloodPressure
     ? { value1: t('monitoring.form.systolic'), value2: t('monitoring.form.diastolic') }
@@ -59,24 +63,21 @@ export function ReadingValueFields({ form: { control, setFocus }, measure: { ass
 
   return (
     <Stack gap="sm">
-      <Row align="flex-end" gap="md">
+      <Container align={hasLargeText ? 'stretch' : 'flex-end'} gap="md">
         <ValueInput
           autoFocus
-          assignment={assignment}
-          control={control}
           label={labels.value1}
           name="value1"
+          {...inputProps}
           {...(isBloodPressure ? nextProps : null)}
         />
-        {isBloodPressure ? (
-          <>
-            <Text aria-hidden color="outline" style={styles.separator} variant="inputValue">
-              /
-            </Text>
-            <ValueInput assignment={assignment} control={control} label={labels.value2} name="value2" />
-          </>
+        {isBloodPressure && !hasLargeText ? (
+          <Text aria-hidden color="outline" style={styles.separator} variant="inputValue">
+            /
+          </Text>
         ) : null}
-      </Row>
+        {isBloodPressure ? <ValueInput label={labels.value2} name="value2" {...inputProps} /> : null}
+      </Container>
       <Text align="center" variant="detail">
         {[assignment.unit, lastValue].filter(Boolean).join(' · ')}
       </Text>

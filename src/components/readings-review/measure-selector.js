@@ -8,7 +8,7 @@ import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { FlagChip } from '../monitoring/flag-chip';
 import { ReadingValue } from '../monitoring/reading-value';
-import { DeactivatedChip } from './reading-chips';
+import { DeactivatedChip } from './deactivated-chip';
 
 function MeasureTab({ assignment, isSelected, onPress, style }) {
   const { active, label, recentReadings, unreviewedFlagCount } = assignment;

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, Card, PatientName, QueryState, Row, Stack, Text } from '..';
-import { getPeriodStart } from '../../domain/chart-geometry';
-import { THRESHOLD_NAMES } from '../../domain/reading-review';
+import { getPeriodStart, MAX_CHART_DAY_COUNT } from '../../domain/chart-geometry';
+import { listThresholds } from '../../domain/readings';
 import { useAction } from '../../hooks/use-action';
 import { useFeedback } from '../../hooks/use-feedback';
 import { useNow } from '../../hooks/use-now';
@@ -16,8 +16,6 @@ import { spacing } from '../../theme';
 import { DEFAULT_DAY_COUNT, PeriodSelector } from '../charts/period-selector';
 import { ReadingChart } from '../monitoring/reading-chart';
 
-// One request serves every period, so switching between them does not wait.
-const LONGEST_DAY_COUNT = 90;
 const CHART_HEIGHT = 220;
 
 function MeasureActions({ assignment, patient }) {
@@ -65,7 +63,7 @@ function MeasureActions({ assignment, patient }) {
 
 function describeSettings(assignment) {
   const schedule = assignment.active ? `monitoring.frequencies.${assignment.frequency}` : 'readingsReview.deactivated';
-  const hasAlert = THRESHOLD_NAMES.some((name) => assignment[name] !== null);
+  const hasAlert = listThresholds(assignment, assignment.type).length > 0;
 
   return hasAlert ? t(schedule) : `${t(schedule)} · ${t('readingsReview.noAlerts')}`;
 }
@@ -73,7 +71,8 @@ function describeSettings(assignment) {
 /** The selected measure's settings and chart. */
 export function MeasureSummary({ assignment, patient }) {
   const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
-  const from = new Date(getPeriodStart(useNow(), LONGEST_DAY_COUNT)).toISOString();
+  // One request serves every period, so switching between them does not wait.
+  const from = new Date(getPeriodStart(useNow(), MAX_CHART_DAY_COUNT)).toISOString();
   const query = useListReadingsInRangeQuery({ assignmentId: assignment.id, from, patientId: patient.id });
 
   return (

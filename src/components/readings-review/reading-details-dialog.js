@@ -1,16 +1,13 @@
 import { Button, Card, Dialog, Stack, Text } from '..';
 import { formatDayAndTime } from '../../domain/dates';
-import { THRESHOLD_NAMES } from '../../domain/reading-review';
-import { isEnteredInError } from '../../domain/readings';
+import { isEnteredInError, listThresholds } from '../../domain/readings';
 import { useNow } from '../../hooks/use-now';
 import { t } from '../../i18n';
 import { ReadingSummary } from './reading-summary';
 
-function listFacts(reading, now) {
+function listFacts(reading, assignment, now) {
   const received = formatDayAndTime(reading.syncedAt, now);
-  const alerts = THRESHOLD_NAMES.filter((name) => reading[name] !== null).map((name) =>
-    t(`monitoring.chart.${name}`, { value: reading[name] }),
-  );
+  const alerts = listThresholds(reading, assignment.type).map(({ label }) => label);
 
   return Object.entries({
     received: reading.enteredOffline ? t('readingsReview.details.receivedOffline', { time: received }) : received,
@@ -26,7 +23,7 @@ export function ReadingDetailsDialog({ assignment, onClose, onSwitch, readings: 
   const actions = (
     <>
       {isEnteredInError(reading) ? null : (
-        <Button label={t('readingsReview.inError.label')} variant="dangerText" onPress={() => onSwitch('inError')} />
+        <Button label={t('monitoring.inError.status')} variant="dangerText" onPress={() => onSwitch('inError')} />
       )}
       <Button
         label={t(reading.reviewedAt ? 'readingsReview.details.addNote' : 'readingsReview.list.review')}
@@ -42,7 +39,7 @@ export function ReadingDetailsDialog({ assignment, onClose, onSwitch, readings: 
       <Card>
         <ReadingSummary assignment={assignment} reading={reading} />
       </Card>
-      {listFacts(reading, now).map(([name, value]) => (
+      {listFacts(reading, assignment, now).map(([name, value]) => (
         <Stack key={name}>
           <Text variant="detail">{t(`readingsReview.details.${name}`)}</Text>
           <Text>{value}</Text>

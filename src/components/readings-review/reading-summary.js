@@ -3,8 +3,8 @@ import { formatDayAndTime, formatInlineDayAndTime } from '../../domain/dates';
 import { isReceivedLate } from '../../domain/reading-review';
 import { useNow } from '../../hooks/use-now';
 import { t } from '../../i18n';
+import { ReadingChips } from '../monitoring/reading-chips';
 import { ReadingValue } from '../monitoring/reading-value';
-import { ReadingChips } from './reading-chips';
 
 /** A reading's value, flag, times and notes, as a clinician sees them in the list and in its dialogs. */
 export function ReadingSummary({ assignment, reading, style }) {

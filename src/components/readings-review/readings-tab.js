@@ -70,7 +70,7 @@ function ReadingsTabContent({ patient }) {
       <QueryState query={query}>
         {({ items }) =>
           items.length > 0 ? (
-            <Measures assignments={items} patient={patient} />
+            <Measures key={patient.id} assignments={items} patient={patient} />
           ) : (
             <EmptyState
               icon="chart-line"

@@ -16,9 +16,9 @@ const ICONS_BY_VERB = {
 /** An action without a sentence of its own is described by its section. */
 function describeAction(action) {
   const [sectionName, verb] = action.split('.');
-  const keys = [`actions.${action}`, `verbs.${verb}`, 'changed'].map((key) => `readingsReview.accessLog.${key}`);
+  const keys = [`actions.${action}`, `verbs.${verb}`, 'changed'].map((key) => `accessLog.${key}`);
 
-  return t(keys, { section: t(`readingsReview.accessLog.sections.${sectionName}`) });
+  return t(keys, { section: t(`accessLog.sections.${sectionName}`) });
 }
 
 // Opening one screen makes several requests, so the number of views would overstate what the person did.
@@ -29,7 +29,7 @@ function describeTime({ firstOccurredAt, occurredAt }, now) {
 
   return Date.parse(occurredAt) - Date.parse(firstOccurredAt) < MINUTE_MS
     ? formatDayAndTime(occurredAt, now)
-    : t('readingsReview.accessLog.repeated', { first, last });
+    : t('accessLog.repeated', { first, last });
 }
 
 export const AccessLogRow = memo(function AccessLogRow({ entry }) {
@@ -41,7 +41,7 @@ export const AccessLogRow = memo(function AccessLogRow({ entry }) {
   return (
     <ListRow
       icon={icon ?? 'pencil-outline'}
-      title={entry.actorId === useUser().id ? t('readingsReview.accessLog.you') : entry.actorName}
+      title={entry.actorId === useUser().id ? t('accessLog.you') : entry.actorName}
       tone={icon ? 'primary' : 'neutral'}
       trailing={isClinician ? time : null}
     >

@@ -8,22 +8,26 @@ import { useNow } from '../../hooks/use-now';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { Sparkline } from '../charts/sparkline';
+import { ReadingChips } from '../monitoring/reading-chips';
 import { UserStatusChip } from '../patients/user-status-chip';
-import { DeactivatedChip, ReadingChips } from '../readings-review/reading-chips';
+import { DeactivatedChip } from '../readings-review/deactivated-chip';
 import { describeItem } from './describe-item';
+
+const PATIENT_WIDTH = 286;
+const MIN_SUMMARY_WIDTH = 220;
 
 export const WorklistRow = memo(function WorklistRow({ item }) {
   const { assignment, kind, patient, reading, trend } = item;
   const navigation = useNavigation();
-  const { isWide } = useLayout();
+  const { fontScale, isWide } = useLayout();
   const { detail, quotation, route, title } = describeItem(item, useNow());
   const action = t(`worklist.actions.${kind}`);
 
   return (
     <Row gap="md" style={styles.row}>
       <Row fill wrap gap="md">
-        <PatientName patient={patient} style={styles.patient} />
-        <Stack style={styles.summary}>
+        <PatientName patient={patient} style={[styles.patient, { width: PATIENT_WIDTH * fontScale }]} />
+        <Stack style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}>
           <Row wrap gap="xs">
             <Text variant="strong">{title}</Text>
             {reading ? <ReadingChips reading={reading} /> : null}
@@ -53,7 +57,7 @@ export const WorklistRow = memo(function WorklistRow({ item }) {
 
 const styles = StyleSheet.create({
   action: { minWidth: 104 },
-  patient: { maxWidth: '100%', width: 286 },
+  patient: { maxWidth: '100%' },
   row: { paddingVertical: spacing.md + 2 },
-  summary: { flexBasis: 220, flexGrow: 1, flexShrink: 1 },
+  summary: { flexGrow: 1, flexShrink: 1 },
 });

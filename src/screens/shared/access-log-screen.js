@@ -9,7 +9,7 @@ import { t } from '../../i18n';
 import { useListAuditEventsInfiniteQuery } from '../../store/api/audit-api';
 
 const FILTER_OPTIONS = ['careTeam', 'everyone'].map((value) => ({
-  label: t(`readingsReview.accessLog.${value}`),
+  label: t(`accessLog.${value}`),
   value,
 }));
 
@@ -26,9 +26,9 @@ export function AccessLogScreen({ route: { params } }) {
   });
   const header = (
     <>
-      {isClinician ? null : <Text variant="detail">{t('readingsReview.accessLog.introduction')}</Text>}
+      {isClinician ? null : <Text variant="detail">{t('accessLog.introduction')}</Text>}
       <SegmentedControl
-        label={t('readingsReview.accessLog.filter')}
+        label={t('accessLog.filter')}
         options={FILTER_OPTIONS}
         style={isClinician ? styles.clinicianFilter : null}
         value={filter}
@@ -37,18 +37,14 @@ export function AccessLogScreen({ route: { params } }) {
     </>
   );
   const empty = (
-    <EmptyState
-      icon="eye-outline"
-      message={t('readingsReview.accessLog.emptyMessage')}
-      title={t('readingsReview.accessLog.emptyTitle')}
-    />
+    <EmptyState icon="eye-outline" message={t('accessLog.emptyMessage')} title={t('accessLog.emptyTitle')} />
   );
 
   return (
     <Screen
       isScrollable={false}
       patientId={params?.patientId}
-      title={t(`readingsReview.accessLog.${isClinician ? 'clinicianTitle' : 'patientTitle'}`)}
+      title={t(`accessLog.${isClinician ? 'clinicianTitle' : 'patientTitle'}`)}
     >
       <PagedList empty={empty} header={header} query={query} renderItem={renderEntry} />
     </Screen>

@@ -19,12 +19,12 @@ const FILE_TYPES = {
   fhir: { extension: 'json', mimeType: 'application/json' },
 };
 const FORMAT_OPTIONS = Object.keys(FILE_TYPES).map((value) => ({
-  description: t(`readingsReview.export.formats.${value}.description`),
-  label: t(`readingsReview.export.formats.${value}.label`),
+  description: t(`readingsExport.formats.${value}.description`),
+  label: t(`readingsExport.formats.${value}.label`),
   value,
 }));
 const PERIOD_OPTIONS = [
-  { label: t('readingsReview.export.allTime'), value: 0 },
+  { label: t('readingsExport.allTime'), value: 0 },
   ...[90, 30].map((count) => ({ label: t('monitoring.chart.dayCount', { count }), value: count })),
 ];
 
@@ -41,7 +41,7 @@ export function ExportReadingsScreen({ route: { params } }) {
   async function loadFile() {
     const { dayCount, format } = getValues();
     const { extension, mimeType } = FILE_TYPES[format];
-    const title = t('readingsReview.export.fileName', {
+    const title = t('readingsExport.fileName', {
       date: toCalendarDate(getNow()),
       name: patient?.displayName ?? '',
     });
@@ -58,26 +58,21 @@ export function ExportReadingsScreen({ route: { params } }) {
       isPlain
       footer={<FileActions loadFile={loadFile} />}
       patientId={params?.patientId}
-      title={t('readingsReview.export.title')}
+      title={t('readingsExport.title')}
     >
       <Container gap="lg" style={isClinician ? styles.card : null}>
-        {isClinician ? null : <Text>{t('readingsReview.export.introduction')}</Text>}
-        <ChoiceField
-          control={control}
-          label={t('readingsReview.export.format')}
-          name="format"
-          options={FORMAT_OPTIONS}
-        />
+        {isClinician ? null : <Text>{t('readingsExport.introduction')}</Text>}
+        <ChoiceField control={control} label={t('readingsExport.format')} name="format" options={FORMAT_OPTIONS} />
         <ChoiceField
           isInline
           control={control}
-          label={t('readingsReview.export.period')}
+          label={t('readingsExport.period')}
           name="dayCount"
           options={PERIOD_OPTIONS}
         />
         <Notice
           icon="shield-lock-outline"
-          message={t(`readingsReview.export.${isClinician ? 'clinicianWarning' : 'patientWarning'}`)}
+          message={t(`readingsExport.${isClinician ? 'clinicianWarning' : 'patientWarning'}`)}
         />
       </Container>
     </Screen>
