@@ -17,6 +17,10 @@ export function findText(text) {
   return screen.findByText(text, {}, WAIT_OPTIONS);
 }
 
+export function findAllText(text) {
+  return screen.findAllByText(text, {}, WAIT_OPTIONS);
+}
+
 /** Clears each test's timers, such as the query cache's 60 s expiry, which would keep the Jest process alive. */
 export function setUpTimerCleanup() {
   const realSetTimeout = setTimeout;
