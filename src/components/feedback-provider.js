@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import { useAnnouncement } from '../hooks/use-announcement';
 import { DialogRegistryContext, useDialogRegistry } from '../hooks/use-dialog-registry';
 import { FeedbackContext } from '../hooks/use-feedback';
 import { t } from '../i18n';
@@ -40,6 +41,8 @@ export function FeedbackProvider({ children }) {
   const [requests, setRequests] = useState([]);
   const [toast, setToast] = useState(null);
   const [request] = requests;
+
+  useAnnouncement(toast?.message);
   const hasOpenDialog = dialogRegistry.dialogIds.length > 0;
 
   const feedback = useMemo(
@@ -67,7 +70,8 @@ export function FeedbackProvider({ children }) {
     <FeedbackContext value={feedback}>
       <DialogRegistryContext value={dialogRegistry}>
         <Portal.Host>
-          <View aria-hidden={hasOpenDialog} inert={hasOpenDialog} style={styles.content}>
+          {/* A collapsable view is created when it is hidden, and moving the screens into it resets their native state. */}
+          <View aria-hidden={hasOpenDialog} collapsable={false} inert={hasOpenDialog} style={styles.content}>
             {children}
           </View>
           {request ? <ConfirmDialog request={request} onAnswer={answerRequest} /> : null}

@@ -1,6 +1,6 @@
-import { createContext, useEffect } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { createContext } from 'react';
 
+import { useAnnouncement } from '../hooks/use-announcement';
 import { t } from '../i18n';
 import { Icon } from './icon';
 import { Row, Stack } from './layout';
@@ -10,12 +10,7 @@ import { Text } from './text';
 export const ImplicitSubmitContext = createContext(undefined);
 
 export function FieldError({ message }) {
-  // iOS has no live regions.
-  useEffect(() => {
-    if (message && Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
+  useAnnouncement(message);
 
   return message ? (
     <Row align="flex-start" aria-live="assertive" gap="xs" role="alert">

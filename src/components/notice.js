@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '../hooks/use-announcement';
 import { useLayout } from '../hooks/use-layout';
 import { radii, spacing, tones } from '../theme';
 import { Icon } from './icon';
@@ -17,6 +18,8 @@ const DEFAULT_ICONS = {
 /** A tinted message. `isAlert` announces it when it appears; `children` holds its actions. */
 export function Notice({ children, icon, isAlert = false, message, title, tone = 'primary' }) {
   const { background, foreground } = tones[tone];
+
+  useAnnouncement(isAlert && [title, message].filter(Boolean).join('. '));
   const { hasLargeText } = useLayout();
   const Container = hasLargeText ? Stack : Row;
 

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
+import { useAnnouncement } from '../hooks/use-announcement';
 import { t } from '../i18n';
 import { selectIsOffline } from '../store/connection-slice';
 import { colors, spacing } from '../theme';
@@ -15,6 +16,8 @@ export function OfflineBanner({ children }) {
   const isOffline = useSelector(selectIsOffline);
   const insets = useSafeAreaInsets();
   const contentInsets = useMemo(() => (isOffline ? { ...insets, top: 0 } : insets), [insets, isOffline]);
+
+  useAnnouncement(isOffline && t('common.offlineBanner'));
 
   return (
     <>

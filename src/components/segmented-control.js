@@ -25,11 +25,16 @@ function Tabs({ onChange, options, selectedStyle, style, textVariant, value }) {
   });
 }
 
-/** Switches between views of the same content. `options` is `[{ value, label }]`. */
-export function SegmentedControl({ label, style, ...props }) {
+/**
+ * Switches between views of the same content. `options` is `[{ value, label }]`. Set `fitsContent` when the control has
+ * no width of its own, as in a row: on a phone, growing segments would widen it to all the available space.
+ */
+export function SegmentedControl({ fitsContent = false, label, style, ...props }) {
+  const segmentStyle = [styles.segment, !fitsContent && styles.growingSegment];
+
   return (
     <View aria-label={label} role="tablist" style={[styles.control, style]}>
-      <Tabs selectedStyle={styles.selectedSegment} style={styles.segment} textVariant="label" {...props} />
+      <Tabs selectedStyle={styles.selectedSegment} style={segmentStyle} textVariant="label" {...props} />
     </View>
   );
 }
@@ -56,9 +61,9 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     padding: spacing.xs,
   },
+  growingSegment: { flexGrow: 1 },
   segment: {
     borderRadius: radii.field,
-    flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'center',
     minHeight: sizes.touchTarget - spacing.sm,

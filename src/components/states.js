@@ -34,7 +34,7 @@ export function EmptyState({ children, icon, message, title, tone }) {
 export function LoadingState() {
   return (
     <Stack style={styles.container}>
-      <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} size="large" />
+      <ActivityIndicator accessible accessibilityLabel={t('common.loading')} color={colors.primary} size="large" />
     </Stack>
   );
 }

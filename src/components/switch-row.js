@@ -3,13 +3,14 @@ import { Platform, StyleSheet, Switch } from 'react-native';
 import { colors } from '../theme';
 import { ListRow } from './list-row';
 
+// A phone's Switch ignores `aria-label`.
 export function SwitchRow({ disabled, onValueChange, value, ...rowProps }) {
   return (
     <ListRow
       trailing={
         <Switch
+          accessibilityLabel={rowProps.title}
           activeThumbColor={colors.surface}
-          aria-label={rowProps.title}
           disabled={disabled}
           style={styles.switch}
           thumbColor={colors.surface}

@@ -4,14 +4,12 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { useReducedMotion } from '../hooks/use-reduced-motion';
+
 const Stack = createStackNavigator();
 const Tabs = createBottomTabNavigator();
 
-const STACK_OPTIONS = {
-  cardStyle: { flex: 1 },
-  headerShown: false,
-  ...(Platform.OS === 'web' ? { animation: 'none' } : null),
-};
+const STACK_OPTIONS = { cardStyle: { flex: 1 }, headerShown: false };
 
 /**
  * A browser keeps a covered screen in the page, where the keyboard could still reach it. It also leaves the keyboard
@@ -47,8 +45,11 @@ const screenLayout = Platform.OS === 'web' ? ({ children }) => <WebScene>{childr
 // A screen is `{ name, component, path?, options? }`; a tab also has `icon` and `title`.
 
 export function StackNavigator({ screens, ...props }) {
+  const phoneAnimation = useReducedMotion() ? 'fade' : 'default';
+  const screenOptions = { ...STACK_OPTIONS, animation: Platform.OS === 'web' ? 'none' : phoneAnimation };
+
   return (
-    <Stack.Navigator screenLayout={screenLayout} screenOptions={STACK_OPTIONS} {...props}>
+    <Stack.Navigator screenLayout={screenLayout} screenOptions={screenOptions} {...props}>
       {screens.map(({ component, name, options }) => (
         // Another patient's screen is a new instance, so no state carries over between records.
         <Stack.Screen

@@ -1,3 +1,4 @@
+import { useAnnouncement } from '../../hooks/use-announcement';
 import { useLayout } from '../../hooks/use-layout';
 import { IconCircle } from '../avatar';
 import { Card } from '../card';
@@ -6,6 +7,8 @@ import { Text } from '../text';
 
 /** A state that changes while the user watches, so it is announced. `children` goes under the message. */
 export function StatusCard({ children, icon, message, title, tone }) {
+  useAnnouncement([title, message].filter(Boolean).join('. '));
+
   const { hasLargeText } = useLayout();
 
   return (

@@ -10,14 +10,14 @@ const OPTIONS = [7, 30, MAX_CHART_DAY_COUNT].map((count) => ({
 }));
 
 /** Chooses the last 7, 30 or 90 days. `getPeriodStart` gives the first instant of a period. */
-export function PeriodSelector({ dayCount, onChange, style }) {
+export function PeriodSelector({ dayCount, onChange, ...props }) {
   return (
     <SegmentedControl
       label={t('monitoring.chart.period')}
       options={OPTIONS}
-      style={style}
       value={dayCount}
       onChange={onChange}
+      {...props}
     />
   );
 }

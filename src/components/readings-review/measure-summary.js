@@ -84,7 +84,7 @@ export function MeasureSummary({ assignment, patient }) {
           </Text>
           <Text variant="detail">{describeSettings(assignment)}</Text>
         </Stack>
-        <PeriodSelector dayCount={dayCount} onChange={setDayCount} />
+        <PeriodSelector fitsContent dayCount={dayCount} onChange={setDayCount} />
       </Row>
       <Stack style={styles.chart}>
         <QueryState query={query}>

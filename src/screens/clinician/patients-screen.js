@@ -35,7 +35,13 @@ export function PatientsScreen({ navigation }) {
           value={searchText}
           onChangeText={setSearchText}
         />
-        <SegmentedControl label={t('patients.statusFilter')} options={FILTERS} value={filter} onChange={setFilter} />
+        <SegmentedControl
+          fitsContent
+          label={t('patients.statusFilter')}
+          options={FILTERS}
+          value={filter}
+          onChange={setFilter}
+        />
       </Row>
       <PatientList searchText={searchText} status={filter === 'all' ? undefined : filter} />
     </Screen>

@@ -28,6 +28,7 @@ export function AccessLogScreen({ route: { params } }) {
     <>
       {isClinician ? null : <Text variant="detail">{t('accessLog.introduction')}</Text>}
       <SegmentedControl
+        fitsContent={isClinician}
         label={t('accessLog.filter')}
         options={FILTER_OPTIONS}
         style={isClinician ? styles.clinicianFilter : null}
