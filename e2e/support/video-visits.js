@@ -44,6 +44,20 @@ export const videoVisitFixtures = {
     { auto: true },
   ],
 
+  /** Clinic lists one local day, so the clinic's zone is one in which it is now about noon. */
+  middayClinic: [
+    async ({ server }, use) => {
+      const { config } = server.context;
+      const { clinicTimeZone } = config;
+      const hoursBehindUtc = new Date().getUTCHours() - 12;
+
+      config.clinicTimeZone = `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
+      await use();
+      config.clinicTimeZone = clinicTimeZone;
+    },
+    { auto: true },
+  ],
+
   openClinic: ({ openTablet, videoFormat }, use) =>
     use((clinician, options) => openTablet(clinician, { ...buildPageOptions(videoFormat, options), path: '/clinic' })),
 

@@ -8,7 +8,7 @@ const END_TIME = sql`(appointments.start + make_interval(mins => appointments.du
 export const IS_OPEN = sql`appointments.status IN ('booked', 'confirmed', 'reschedule_requested')`;
 
 /** An Appointment of openapi.yaml, for a query over `appointments`. It needs no join. */
-export const APPOINTMENT_COLUMNS = sql`
+const APPOINTMENT_COLUMNS = sql`
   appointments.id, appointments.patient_id, appointments.clinician_id, appointments.start, appointments.duration_min,
   appointments.mode, appointments.status, appointments.location, appointments.notes, appointments.reminder_offsets_min,
   appointments.confirmed_at, appointments.reschedule_reason, appointments.reschedule_requested_at,

@@ -21,7 +21,7 @@ export function assertAppointmentOpen(appointment) {
 }
 
 /** Both ends are inclusive. False for an appointment that is not by video. */
-export function isInJoinWindow({ joinClosesAt, joinOpensAt, mode }, now) {
+function isInJoinWindow({ joinClosesAt, joinOpensAt, mode }, now) {
   return mode === 'video' && now >= new Date(joinOpensAt) && now <= new Date(joinClosesAt);
 }
 

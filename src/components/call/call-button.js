@@ -23,7 +23,7 @@ export function CallButton({ accessibilityLabel, icon, isCompact = false, isDang
       aria-checked={isOn}
       aria-label={accessibilityLabel ?? label}
       role={isOn === undefined ? 'button' : 'switch'}
-      style={isCompact ? null : styles.button}
+      style={isCompact ? styles.compactButton : styles.button}
       onPress={onPress}
     >
       <View style={[styles.circle, isCompact && styles.compactCircle]}>
@@ -41,7 +41,7 @@ export function CallButton({ accessibilityLabel, icon, isCompact = false, isDang
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'center', flexBasis: 0, flexGrow: 1, gap: spacing.xs, maxWidth: 88 },
+  button: { alignItems: 'center', borderRadius: radii.field, flexBasis: 0, flexGrow: 1, gap: spacing.xs, maxWidth: 88 },
   // Opaque under the translucent fill, so that the icon stays visible over a bright picture.
   circle: {
     backgroundColor: colors.videoGradientEnd,
@@ -49,6 +49,7 @@ const styles = StyleSheet.create({
     height: CIRCLE_SIZE,
     width: CIRCLE_SIZE,
   },
+  compactButton: { borderRadius: radii.round },
   compactCircle: { height: COMPACT_CIRCLE_SIZE, width: COMPACT_CIRCLE_SIZE },
   fill: { alignItems: 'center', borderRadius: radii.round, flex: 1, justifyContent: 'center' },
 });

@@ -1,8 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 
 import { ErrorState, LoadingState, ScrollBody } from '..';
-import { useRuntime, useServices } from '../../hooks/use-runtime';
-import { fetchBytes } from '../../sync/file-requests';
+import { useServices } from '../../hooks/use-runtime';
 
 /** Fills its parent with the PDF that `loadBytes()` resolves to. `loadBytes` must keep its identity across renders. */
 export function PdfDocument({ loadBytes, title }) {
@@ -32,12 +31,4 @@ export function PdfDocument({ loadBytes, title }) {
     );
   }
   return result ? <PdfView bytes={result.bytes} title={title} onError={showError} /> : <LoadingState />;
-}
-
-/** A `PdfDocument` of an API path, such as `/resources/ID/pdf`. */
-export function RemotePdfDocument({ path, title }) {
-  const { session } = useRuntime();
-  const loadBytes = useCallback(() => fetchBytes(session, { path }), [path, session]);
-
-  return <PdfDocument loadBytes={loadBytes} title={title} />;
 }
