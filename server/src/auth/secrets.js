@@ -2,6 +2,7 @@ import argon2 from 'argon2';
 import { createHash, randomBytes, randomInt } from 'node:crypto';
 
 import { errors } from '../errors/index.js';
+import { removeSeparators } from '../typed-text.js';
 
 // Omits 0, O, 1, I and L, which are confused in print.
 const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
@@ -22,7 +23,7 @@ export function generateCode(length) {
 
 /** Ignores case, spaces and hyphens in a typed code. */
 export function normalizeCode(text) {
-  return text.replace(/[\s\p{Pd}]/gu, '').toUpperCase();
+  return removeSeparators(text).toUpperCase();
 }
 
 // Keyboards encode accented letters as either one or two code points.

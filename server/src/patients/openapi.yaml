@@ -19,6 +19,7 @@ paths:
                 patientIdentifier: { type: string, maxLength: 40 }
                 teamId: { $ref: '#/components/schemas/Id' }
                 phone: { $ref: '#/components/schemas/Phone' }
+                isRetry: { $ref: '#/components/schemas/IsInvitationRetry' }
       responses:
         '201':
           description: The patient and the only copy of their invitation.
@@ -84,3 +85,9 @@ paths:
                 phone: { $ref: '#/components/schemas/Phone' }
       responses:
         '200': *patient
+schemas:
+  IsInvitationRetry:
+    type: boolean
+    description: >-
+      Set after a lost response. If an invited user has exactly these details, they get a new invitation instead of a
+      conflict.

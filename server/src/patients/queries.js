@@ -1,13 +1,13 @@
 import { buildKeyset, buildPage } from '../database/pagination.js';
 import { empty, includeIf, sql } from '../database/sql.js';
+import { removeSeparators } from '../typed-text.js';
 import { INVITATION_COLUMNS, INVITATION_JOIN, USER_COLUMNS } from '../users/queries.js';
-import { normalizeIdentifier } from '../users/rules.js';
 
 // Ignores case, accents and apostrophes, and treats a hyphen or comma as a space.
 const foldName = (text) => sql`translate(lower(unaccent(${text})), '-,''.', '  ')`;
 
 function buildSearchCondition(search) {
-  const digits = normalizeIdentifier(search);
+  const digits = removeSeparators(search);
 
   if (!search) {
     return empty;

@@ -1,8 +1,9 @@
 import { authorizeTeamAccess } from '../access/authorization.js';
 import { recordAuditEvent } from '../audit/record.js';
 import { deliverInvitation } from '../invitations/invitation-email.js';
-import { issueInvitation, revokeOpenInvitation } from '../invitations/invitations.js';
-import { findUser, insertUser, lockUser, updateUser } from '../users/queries.js';
+import { revokeOpenInvitation } from '../invitations/invitations.js';
+import { inviteUser } from '../invitations/invite-user.js';
+import { findUser, lockUser, updateUser } from '../users/queries.js';
 import { parseUserDetails } from '../users/rules.js';
 import { sendEmailChangeNotice } from './email-change-notice.js';
 import { listPatients } from './queries.js';
@@ -15,15 +16,12 @@ export function createPatientRoutes(context) {
       authorizeTeamAccess(actor, body.teamId);
 
       const now = clock.now();
-      const details = parseUserDetails(body, now);
+      const columns = { ...parseUserDetails(body, now), role: 'patient', teamId: body.teamId };
       const { invitation, user } = await database.runTransaction(async (transaction) => {
-        const patient = await insertUser(transaction, { ...details, role: 'patient', teamId: body.teamId }, now);
+        const result = await inviteUser(transaction, columns, { createdBy: actor.id, isRetry: body.isRetry, now });
 
-        await recordAuditEvent(transaction, { action: 'details.invited', actor, now, patientId: patient.id });
-        return {
-          invitation: await issueInvitation(transaction, { createdBy: actor.id, now, userId: patient.id }),
-          user: patient,
-        };
+        await recordAuditEvent(transaction, { action: 'details.invited', actor, now, patientId: result.user.id });
+        return result;
       });
 
       response.status(201).json({ invitation: await deliverInvitation(context, invitation, user), user });

@@ -79,6 +79,7 @@ paths:
                 displayName: { $ref: '#/components/schemas/Name' }
                 email: { $ref: '#/components/schemas/Email' }
                 isAdmin: { type: boolean }
+                isRetry: { $ref: '#/components/schemas/IsInvitationRetry' }
       responses:
         '201':
           description: The clinician and the only copy of their invitation.

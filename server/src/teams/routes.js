@@ -2,8 +2,8 @@ import { authorizeTeamAccess } from '../access/authorization.js';
 import { sharesTeam } from '../access/rules.js';
 import { errors } from '../errors/index.js';
 import { deliverInvitation } from '../invitations/invitation-email.js';
-import { issueInvitation } from '../invitations/invitations.js';
-import { assertTeamsHaveAdmin, insertUser, lockTeams, lockUser, updateUser } from '../users/queries.js';
+import { inviteUser } from '../invitations/invite-user.js';
+import { assertTeamsHaveAdmin, lockTeams, lockUser, updateUser } from '../users/queries.js';
 import { parseUserDetails } from '../users/rules.js';
 import { listClinicians, listTeams, updateTeam } from './queries.js';
 
@@ -38,14 +38,9 @@ export function createTeamRoutes(context) {
 
       const now = clock.now();
       const columns = { ...parseUserDetails(body, now), isAdmin: body.isAdmin, role: 'clinician', teamId };
-      const { invitation, user } = await database.runTransaction(async (transaction) => {
-        const clinician = await insertUser(transaction, columns, now);
-
-        return {
-          invitation: await issueInvitation(transaction, { createdBy: actor.id, now, userId: clinician.id }),
-          user: clinician,
-        };
-      });
+      const { invitation, user } = await database.runTransaction((transaction) =>
+        inviteUser(transaction, columns, { createdBy: actor.id, isRetry: body.isRetry, now }),
+      );
 
       response.status(201).json({ invitation: await deliverInvitation(context, invitation, user), user });
     },

@@ -52,6 +52,12 @@ export function lockUser(transaction, userId) {
   return transaction.queryRow(sql`SELECT ${USER_COLUMNS} FROM users WHERE id = ${userId} FOR NO KEY UPDATE`);
 }
 
+export function lockInvitedUser(transaction, email) {
+  return transaction.queryRow(
+    sql`SELECT ${USER_COLUMNS} FROM users WHERE email = ${email} AND status = 'invited' FOR NO KEY UPDATE`,
+  );
+}
+
 /** The user as they see themselves: with their teams and notification settings. */
 export function findCurrentUser(database, userId) {
   return database.queryRow(sql`

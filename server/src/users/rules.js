@@ -2,16 +2,19 @@ import * as v from 'valibot';
 
 import { isTimeZone } from '../config.js';
 import { errors } from '../errors/index.js';
+import { normalizeTypedText, removeSeparators } from '../typed-text.js';
 
 const EARLIEST_DOB = '1900-01-01';
 const EMAIL_SCHEMA = v.pipe(v.string(), v.rfcEmail(), v.regex(/@.+\../));
 
-export function normalizeEmail(email) {
-  return email.trim().toLowerCase();
-}
-
-export function normalizeIdentifier(text) {
-  return text.replace(/[\s\p{Pd}]/gu, '');
+/** Also accepts a phone keyboard's curly apostrophe, a copied link and "Name <address>". */
+export function normalizeEmail(text) {
+  return normalizeTypedText(text)
+    .trim()
+    .toLowerCase()
+    .replace(/^[^<>@]*<([^<>]*)>$/, '$1')
+    .replace(/^mailto:/, '')
+    .replace(/[‘’]/g, "'");
 }
 
 /** Modulus 11 check digit of the first nine digits. 10 means that no valid identifier has this prefix. */
@@ -41,7 +44,7 @@ const FIELD_PARSERS = {
   },
 
   patientIdentifier(text) {
-    const digits = normalizeIdentifier(text);
+    const digits = removeSeparators(text);
 
     if (!/^\d{10}$/.test(digits)) {
       throw errors.fieldInvalid(
@@ -61,9 +64,9 @@ const FIELD_PARSERS = {
   },
 
   phone(text) {
-    const phone = text?.trim() || null;
+    const phone = normalizeTypedText(text ?? '').trim() || null;
 
-    if (phone && !/^\+?\d{3,15}$/.test(phone.replace(/[\s().\p{Pd}]/gu, ''))) {
+    if (phone && !/^\+?\d{3,15}$/.test(removeSeparators(phone).replace(/[().]/g, ''))) {
       throw errors.fieldInvalid('phone', 'Enter a phone number like 07700 900123', 'phone must have 3 to 15 digits');
     }
     return phone;

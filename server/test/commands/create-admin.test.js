@@ -37,3 +37,21 @@ test('creates no team when the email is taken', async () => {
   expect(result).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('email belongs to another user') });
   expect(await server.database.queryRows(sql`SELECT id FROM care_teams WHERE name = 'Renal'`)).toEqual([]);
 });
+
+test('replaces a lost invitation with --resend', async () => {
+  await createAdmin('--email', 'cara@example.org', '--name', 'Cara Doyle', '--team', 'Respiratory');
+
+  const { stdout } = await createAdmin('--email', 'cara@example.org', '--resend');
+  const response = await server.api.post('/auth/verify-invitation', JSON.parse(stdout.trim().split('\n').at(-1)));
+
+  expect(response.status).toBe(204);
+});
+
+test('refuses --resend for an active admin', async () => {
+  const { clinician } = await server.createCareGroup();
+
+  expect(await createAdmin('--email', clinician.email, '--resend')).toMatchObject({
+    exitCode: 1,
+    stderr: expect.stringContaining('does not belong to an admin with status invited'),
+  });
+});

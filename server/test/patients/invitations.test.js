@@ -134,3 +134,39 @@ test('correcting the email invalidates the invitation sent to the previous addre
 
   expect((await verifyInvitation(invitation)).status).toBe(410);
 });
+
+test.each([
+  ['mary.o’neill@example.org', "mary.o'neill@example.org"],
+  ['mailto:link@example.org', 'link@example.org'],
+  ['Ann Lee <ann.lee@example.org>', 'ann.lee@example.org'],
+  ['\u202ahidden\u200b@example.org\u202c', 'hidden@example.org'],
+])('stores the email %j as %j', async (email, expectedEmail) => {
+  expect((await createInvitedPatient({ email })).user.email).toBe(expectedEmail);
+});
+
+test('ignores the direction marks around a phone number copied from contacts', async () => {
+  expect((await createInvitedPatient({ phone: '\u202d07700 900123\u202c' })).user.phone).toBe('07700 900123');
+});
+
+test('a retry after a lost response returns the same patient with a valid invitation', async () => {
+  const { clinician, user } = await createInvitedPatient();
+  const { email, patientIdentifier } = user;
+
+  const { body } = await postPatient(clinician, { email, isRetry: true, patientIdentifier });
+
+  expect(body.user.id).toBe(user.id);
+  expect((await verifyInvitation(body.invitation)).status).toBe(204);
+});
+
+test('a retry with other details is a conflict', async () => {
+  const { clinician, user } = await createInvitedPatient();
+
+  expect((await postPatient(clinician, { email: user.email, isRetry: true })).status).toBe(409);
+});
+
+test("a retry does not reissue the invitation of another team's patient", async () => {
+  const { email, patientIdentifier } = (await createInvitedPatient()).user;
+  const { clinician } = await server.createCareGroup();
+
+  expect((await postPatient(clinician, { email, isRetry: true, patientIdentifier })).status).toBe(409);
+});
