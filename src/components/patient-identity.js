@@ -1,3 +1,5 @@
+import { Platform, StyleSheet } from 'react-native';
+
 import { computeAge, formatFullDate, formatShortDate } from '../domain/dates';
 import { formatIdentifier } from '../domain/people';
 import { useRuntime } from '../hooks/use-runtime';
@@ -6,6 +8,15 @@ import { Avatar } from './avatar';
 import { Row, Stack } from './layout';
 import { Text } from './text';
 
+// No-break spaces would also keep it on one line, but would be copied into other systems with it.
+function Identifier({ patient }) {
+  return (
+    <Text style={styles.identifier} variant="detail">
+      {formatIdentifier(patient.patientIdentifier)}
+    </Text>
+  );
+}
+
 /** Avatar, name, date of birth and identifier, for a list row or a send confirmation. */
 export function PatientName({ patient, style }) {
   return (
@@ -13,7 +24,10 @@ export function PatientName({ patient, style }) {
       <Avatar name={patient.displayName} />
       <Stack fill>
         <Text variant="strong">{patient.displayName}</Text>
-        <Text variant="detail">{`${formatShortDate(patient.dob)} · ${formatIdentifier(patient.patientIdentifier)}`}</Text>
+        <Text variant="detail">
+          {`${formatShortDate(patient.dob)} · `}
+          <Identifier patient={patient} />
+        </Text>
       </Stack>
     </Row>
   );
@@ -25,13 +39,16 @@ export function PatientIdentity({ includesName = false, patient }) {
   const identity = t('common.patientIdentity', {
     age: computeAge(patient.dob, getNow()),
     dob: formatFullDate(patient.dob),
-    identifier: formatIdentifier(patient.patientIdentifier),
   });
 
   return (
     <Text selectable variant="detail">
       {includesName ? <Text variant="label">{`${patient.displayName} · `}</Text> : null}
-      {[identity, includesName ? null : patient.phone].filter(Boolean).join(' · ')}
+      {`${identity} `}
+      <Identifier patient={patient} />
+      {patient.phone && !includesName ? ` · ${patient.phone}` : null}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({ identifier: Platform.select({ default: {}, web: { whiteSpace: 'nowrap' } }) });

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useLayout } from '../hooks/use-layout';
@@ -85,22 +85,38 @@ export function VirtualList({
   );
 }
 
+/** RTK Query ignores `fetchNextPage` during a refetch, so a request made then waits for its end. */
+function useNextPageRequest({ fetchNextPage, hasNextPage, isFetching }) {
+  const isDeferredRef = useRef(false);
+
+  function requestNextPage() {
+    isDeferredRef.current = hasNextPage && isFetching;
+    if (hasNextPage && !isFetching) {
+      fetchNextPage();
+    }
+  }
+
+  useEffect(() => {
+    if (isDeferredRef.current) {
+      requestNextPage();
+    }
+  });
+
+  return requestNextPage;
+}
+
 /** A `VirtualList` of an infinite query made with `buildPagedQuery`; it loads the next page near the end. */
 export function PagedList({ footer, query, ...props }) {
   const pages = query.currentData?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+  const requestNextPage = useNextPageRequest(query);
 
   return (
     <VirtualList
       footer={query.hasNextPage && !query.isError ? <LoadingState /> : footer}
       items={items}
       query={query}
-      onEndReached={async () => {
-        // A refetch in progress would make the request for the next page a no-op.
-        if (query.hasNextPage && (await query.fetchNextPage()).data?.pages.length === pages.length) {
-          query.fetchNextPage();
-        }
-      }}
+      onEndReached={requestNextPage}
       {...props}
     />
   );

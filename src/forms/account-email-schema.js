@@ -6,5 +6,5 @@ import { buildRequiredTextSchema } from './schemas';
 /** The server accepts any address for a reset, so only the app can point out a typing error. */
 export const accountEmailSchema = v.pipe(
   buildRequiredTextSchema(t('auth.emailRequired')),
-  v.regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, t('settings.reset.emailInvalid')),
+  v.regex(/^[^@]+@[^\s@]+\.[^\s@]+$/, t('settings.reset.emailInvalid')),
 );

@@ -2,14 +2,19 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useEffect, useRef, useState } from 'react';
 import { get, useForm } from 'react-hook-form';
 
+import { isRetryable } from '../errors/request-error';
+
 /**
- * A react-hook-form form with `submit` and `submitError`. `onSubmit(values)` saves, and may resolve to false to keep
- * the form open. `onSuccess(result)` then navigates or closes. After a success the form ignores further submits, so a
- * double tap saves once, unless `isReusable`. The API's field errors appear beside the fields of the same name.
+ * A react-hook-form form with `submit` and `submitError`. `onSubmit(values, { isRetry })` saves, and may resolve to
+ * false to keep the form open; `isRetry` means that the outcome of an earlier save is unknown.
+ *
+ * `onSuccess(result)` then navigates or closes. After a success the form ignores further submits, so a double tap saves
+ * once, unless `isReusable`. The API's field errors appear beside the fields of the same name.
  */
 export function useAppForm({ defaultValues, isReusable = false, onSubmit, onSuccess, schema }) {
   const form = useForm({ defaultValues, resolver: valibotResolver(schema) });
   const statusRef = useRef('editing');
+  const isRetryRef = useRef(false);
   const isMountedRef = useRef(true);
   const [submitError, setSubmitError] = useState(null);
 
@@ -33,8 +38,10 @@ export function useAppForm({ defaultValues, isReusable = false, onSubmit, onSucc
     let result;
 
     try {
-      result = await onSubmit(values);
+      result = await onSubmit(values, { isRetry: isRetryRef.current });
+      isRetryRef.current = false;
     } catch (error) {
+      isRetryRef.current ||= isRetryable(error);
       showError(error);
       return;
     }

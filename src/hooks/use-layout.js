@@ -6,11 +6,13 @@ import { useUser } from './use-user';
 
 const WIDE_WIDTH = 1_000;
 const TABLET_WIDTH = 700;
+const PHONE_WIDTH = 480;
 const NARROW_WIDTH = 340;
 const LARGE_TEXT_WIDTH = 260;
 
 /**
  * - `isWide`: a clinician's landscape tablet
+ * - `isPhoneWidth`: too narrow for the clinician's rail beside the screen
  * - `isCramped`: a very small phone or enlarged text; stack rows vertically
  * - `hasLargeText`: a long word barely fits a line; drop decorative icons
  */
@@ -26,6 +28,7 @@ export function useLayout() {
     hasLargeText: width / fontScale < LARGE_TEXT_WIDTH,
     isClinician,
     isCramped: width / fontScale < NARROW_WIDTH,
+    isPhoneWidth: width <= PHONE_WIDTH,
     isWide: isClinician && width / fontScale >= WIDE_WIDTH,
   };
 }

@@ -1,5 +1,8 @@
-import { Row, Stack } from '../components';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Stack } from '../components';
 import { CallProvider } from '../components/call/call-provider';
+import { useLayout } from '../hooks/use-layout';
 import { useUser } from '../hooks/use-user';
 import { t } from '../i18n';
 import { ClinicScreen } from '../screens/clinician/clinic-screen';
@@ -70,14 +73,19 @@ export const CLINICIAN_SCREENS = [
 ];
 
 function ClinicianLayout({ children, navigation, state }) {
+  const { isPhoneWidth } = useLayout();
+  const insets = useSafeAreaInsets();
+
   return (
-    <Row fill align="stretch">
+    <Stack fill style={{ flexDirection: isPhoneWidth ? 'column-reverse' : 'row' }}>
       <NavigationRail navigation={navigation} screens={CLINICIAN_SCREENS} state={state} tabs={useAllowedTabs()} />
       <Stack fill role="main">
-        {children}
+        <SafeAreaInsetsContext value={isPhoneWidth ? { ...insets, bottom: 0 } : insets}>
+          {children}
+        </SafeAreaInsetsContext>
         <FeatureComponents entryName="clinicianComponents" navigation={navigation} state={state} />
       </Stack>
-    </Row>
+    </Stack>
   );
 }
 

@@ -11,6 +11,8 @@ import { t } from '../i18n';
 import { colors, radii, sizes, spacing } from '../theme';
 import { openTab, ROUTES } from './routes';
 
+const EXPANDED_WIDTH = 208;
+
 /** The tab whose address the top screen's address extends, or else the tab under the stack. */
 function getActiveTabName({ routes }, tabs, screens) {
   const { path = '' } = screens.find(({ name }) => name === routes.at(-1).name);
@@ -41,17 +43,37 @@ function RailItem({ count, isActive, isExpanded, onPress, tab: { icon, title } }
   );
 }
 
+/** At a phone's width it is a bar, for its parent to put below the screen. */
 export function NavigationRail({ navigation, screens, state, tabs }) {
   const user = useUser();
-  const { isWide } = useLayout();
+  const { fontScale, isPhoneWidth, isWide } = useLayout();
   const insets = useSafeAreaInsets();
   const counts = { [ROUTES.clinic]: useWaitingPatientCount(), [ROUTES.worklist]: useWorklistCount() };
   const activeTabName = getActiveTabName(state, tabs, screens);
   const insetStyle = { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingTop: insets.top };
+  const items = tabs.map((tab) => (
+    <RailItem
+      key={tab.name}
+      count={counts[tab.name]}
+      isActive={tab.name === activeTabName}
+      isExpanded={isWide}
+      tab={tab}
+      onPress={() => openTab(navigation, tab.name)}
+    />
+  ));
 
+  if (isPhoneWidth) {
+    return (
+      <View aria-label={t('navigation.main')} role="navigation" style={[styles.rail, { paddingBottom: insets.bottom }]}>
+        <Row justify="space-around" style={styles.bar}>
+          {items}
+        </Row>
+      </View>
+    );
+  }
   return (
     <View aria-label={t('navigation.main')} role="navigation" style={[styles.rail, insetStyle]}>
-      <ScrollView contentContainerStyle={[styles.content, isWide && styles.expandedContent]}>
+      <ScrollView contentContainerStyle={[styles.content, isWide && { width: EXPANDED_WIDTH * fontScale }]}>
         <Row gap="sm" style={styles.brand}>
           <Logo />
           {isWide ? (
@@ -60,16 +82,7 @@ export function NavigationRail({ navigation, screens, state, tabs }) {
             </Text>
           ) : null}
         </Row>
-        {tabs.map((tab) => (
-          <RailItem
-            key={tab.name}
-            count={counts[tab.name]}
-            isActive={tab.name === activeTabName}
-            isExpanded={isWide}
-            tab={tab}
-            onPress={() => openTab(navigation, tab.name)}
-          />
-        ))}
+        {items}
         {isWide ? (
           <Stack style={styles.account}>
             <Text color="onPrimary" variant="label">
@@ -88,9 +101,9 @@ export function NavigationRail({ navigation, screens, state, tabs }) {
 const styles = StyleSheet.create({
   account: { marginTop: 'auto', padding: spacing.md },
   activeItem: { backgroundColor: colors.surface },
+  bar: { paddingVertical: spacing.sm },
   brand: { marginVertical: spacing.sm, minHeight: sizes.touchTarget, paddingHorizontal: 10 },
   content: { flexGrow: 1, gap: spacing.xs, padding: spacing.md },
-  expandedContent: { width: 208 },
   floatingBadge: { position: 'absolute', right: -spacing.sm, top: -spacing.xs },
   item: {
     alignItems: 'center',

@@ -70,7 +70,7 @@ export const ROUTES = {
   resourceForm: 'resourceForm',
   assignResources: 'assignResources',
   inviteClinician: 'inviteClinician',
-  teamForm: 'teamForm',
+  notFound: 'notFound',
 };
 
 /** Opens a tab from any screen, closing the screens above the tabs. */

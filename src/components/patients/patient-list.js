@@ -1,20 +1,46 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { EmptyState, Icon, PagedList, PatientName, Touchable } from '..';
+import { EmptyState, Icon, PagedList, PatientName, Row, Touchable } from '..';
 import { parseDate } from '../../domain/parse-date';
 import { useDebouncedValue } from '../../hooks/use-debounced-value';
 import { t } from '../../i18n';
 import { ROUTES } from '../../navigation/routes';
 import { useListPatientsInfiniteQuery } from '../../store/api/patient-api';
 import { spacing } from '../../theme';
+import { UserAccessActions } from './user-access-actions';
 import { UserStatusChip } from './user-status-chip';
 
 const SEARCH_DELAY_MS = 150;
 
+function PatientRow({ patient }) {
+  const navigation = useNavigation();
+
+  return (
+    <>
+      <Touchable
+        style={styles.row}
+        onPress={() => navigation.navigate(ROUTES.patientDetail, { patientId: patient.id })}
+      >
+        <Row fill wrap gap="sm">
+          <PatientName patient={patient} style={styles.name} />
+          <UserStatusChip user={patient} />
+        </Row>
+        <Icon color="outline" name="chevron-right" />
+      </Touchable>
+      {patient.status === 'invited' ? (
+        <Row wrap aria-label={patient.displayName} gap="sm" role="group" style={styles.actions}>
+          <UserAccessActions user={patient} />
+        </Row>
+      ) : null}
+    </>
+  );
+}
+
+const renderPatient = (patient) => <PatientRow patient={patient} />;
+
 /** The patients that match `searchText`: a name, a typed date of birth or an identifier. */
 export function PatientList({ header, searchText, status }) {
-  const navigation = useNavigation();
   const text = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
   const query = useListPatientsInfiniteQuery({ search: parseDate(text).date ?? (text || undefined), status });
   const empty =
@@ -32,18 +58,11 @@ export function PatientList({ header, searchText, status }) {
       />
     );
 
-  const renderPatient = (patient) => (
-    <Touchable style={styles.row} onPress={() => navigation.navigate(ROUTES.patientDetail, { patientId: patient.id })}>
-      <PatientName patient={patient} style={styles.name} />
-      <UserStatusChip user={patient} />
-      <Icon color="outline" name="chevron-right" />
-    </Touchable>
-  );
-
   return <PagedList empty={empty} header={header} query={query} renderItem={renderPatient} />;
 }
 
 const styles = StyleSheet.create({
-  name: { flex: 1 },
+  actions: { paddingBottom: spacing.md, paddingLeft: 56 },
+  name: { flexBasis: 260, flexGrow: 1, flexShrink: 1 },
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
 });

@@ -12,6 +12,7 @@ import {
 } from '../../store/api/worklist-api';
 import { selectConnection } from '../../store/connection-slice';
 import { spacing } from '../../theme';
+import { GettingStarted } from '../team/getting-started';
 import { WorklistCounts } from './worklist-counts';
 import { WorklistRow } from './worklist-row';
 
@@ -85,7 +86,7 @@ export function Worklist() {
           ) : null}
         </Stack>
       </Stack>
-      <ItemList key={kind} empty={empty} kind={kind} query={query} />
+      <ItemList key={kind} empty={kind ? empty : <GettingStarted>{empty}</GettingStarted>} kind={kind} query={query} />
     </>
   );
 }

@@ -8,6 +8,8 @@ export const activation = {
   temporaryPassword: 'Temporary password',
   temporaryPasswordRequired: 'Enter your temporary password',
   alreadyActivated: 'Already set up? Sign in',
+  probablyActivated:
+    'Your account was probably set up before the connection dropped. Sign in with your email address and new password.',
   passwordHeading: 'Choose a password',
   passwordIntro: 'You will use it with your email address to sign in.',
   termsHeading: 'Before you start',

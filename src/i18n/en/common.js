@@ -1,6 +1,11 @@
 export const common = {
   appName: 'Nearwell',
   tagline: 'Your care team, with you at home',
+  features: {
+    readings: 'Readings from home, shared as they are taken',
+    visits: 'Appointments and video visits',
+    plans: 'Recovery plans, questionnaires and letters',
+  },
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
@@ -25,7 +30,7 @@ export const common = {
   notLiveSince: 'Not live – last updated {{time}}',
   callCareTeam: 'Call your care team',
   callTeam: 'Call {{name}}',
-  patientIdentity: 'Born {{dob}} ({{age}}) · NHS number {{identifier}}',
+  patientIdentity: 'Born {{dob}} ({{age}}) · NHS number',
   itemCount: '{{label}}, {{count}} waiting',
   errors: {
     connectionTitle: 'Connection needed',

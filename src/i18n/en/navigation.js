@@ -24,6 +24,12 @@ export const navigation = {
     help: 'Who to contact, and how Nearwell works',
     settings: 'Your details, privacy and notifications',
   },
+  notFound: {
+    title: 'Page not found',
+    heading: 'There is nothing at this address',
+    message: 'Check the address, or search for the patient from your worklist.',
+    action: 'Go to Worklist',
+  },
   readings: 'Readings',
   resources: 'Resources',
   recoveryTemplates: 'Recovery plans',

@@ -21,6 +21,7 @@ export const patients = {
   },
   statusNotices: {
     invited: 'This patient has not set up Nearwell yet. They will see what you assign when they do.',
+    expired: 'This patient has no valid invitation. Send a new one from Details and access.',
     revoked: 'This patient’s access has been revoked. Their record is kept.',
   },
   fields: {
@@ -43,7 +44,6 @@ export const patients = {
   editDetails: 'Edit details',
   saveDetails: 'Save details',
   detailsSaved: 'Details saved',
-  record: 'Record',
   exportReadings: 'Export readings',
   exportReadingsHint: 'As a spreadsheet or FHIR file',
   accessLog: 'Who has seen this record',

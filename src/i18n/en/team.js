@@ -15,6 +15,24 @@ export const team = {
     missingMessage: 'Until you do, a patient with an out-of-range reading has no number to call.',
     add: 'Add team details',
   },
+  gettingStarted: {
+    title: 'Get your team started',
+    details: {
+      title: 'Add your phone number and hours',
+      message: 'Patients see them on Help and beside every out-of-range reading.',
+      action: 'Add details',
+    },
+    patient: {
+      title: 'Invite your first patient',
+      message: 'Then choose what they record at home. Flagged readings appear here.',
+      action: 'Invite patient',
+    },
+    colleagues: {
+      title: 'Invite your colleagues',
+      message: 'Everyone in the team shares this worklist.',
+      action: 'Invite clinician',
+    },
+  },
   clinicians: {
     title: 'Clinicians',
     invite: 'Invite clinician',

@@ -3,6 +3,7 @@ import { ActivationScreen } from '../../screens/auth/activation-screen';
 import { SignInScreen } from '../../screens/auth/sign-in-screen';
 import { EditPatientScreen } from '../../screens/clinician/edit-patient-screen';
 import { InvitePatientScreen } from '../../screens/clinician/invite-patient-screen';
+import { NotFoundScreen } from '../../screens/clinician/not-found-screen';
 import { PatientAccountScreen } from '../../screens/clinician/patient-account-screen';
 import { PatientDetailScreen } from '../../screens/clinician/patient-detail-screen';
 import { ROUTES } from '../routes';
@@ -18,6 +19,7 @@ export const coreFeature = {
     { component: PatientDetailScreen, name: ROUTES.patientDetail, path: 'patients/:patientId' },
     { component: PatientAccountScreen, name: ROUTES.patientAccount, path: 'patients/:patientId/account' },
     { component: EditPatientScreen, name: ROUTES.editPatient, path: 'patients/:patientId/edit' },
+    { component: NotFoundScreen, name: ROUTES.notFound, path: '*' },
   ],
   patientComponents: [CurrentUserSync],
 };

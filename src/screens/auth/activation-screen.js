@@ -2,7 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import * as v from 'valibot';
 
-import { Button, FormError, ProgressBar, Screen, Stack, SubmitButton, Text } from '../../components';
+import { Button, FormError, Notice, ProgressBar, Screen, Stack, SubmitButton, Text } from '../../components';
 import { InvitationStep, PasswordStep, TermsCheckbox, TermsStep } from '../../components/auth/activation-steps';
 import { buildRequiredTextSchema, newPasswordSchema } from '../../forms/schemas';
 import { useAppForm } from '../../forms/use-app-form';
@@ -43,6 +43,7 @@ const STEPS = [
 export function ActivationScreen({ navigation }) {
   const { session } = useRuntime();
   const [stepIndex, setStepIndex] = useState(0);
+  const [isRetriedActivation, setIsRetriedActivation] = useState(false);
   const step = STEPS[stepIndex];
   const isLastStep = stepIndex === STEPS.length - 1;
   const stepLabel = t('activation.step', { count: STEPS.length, number: stepIndex + 1 });
@@ -50,7 +51,10 @@ export function ActivationScreen({ navigation }) {
   const form = useAppForm({
     defaultValues: { code: '', newPassword: '', temporaryPassword: '', termsAccepted: false },
     isReusable: !isLastStep,
-    onSubmit: (values) => step.submit(session, values),
+    onSubmit(values, { isRetry }) {
+      setIsRetriedActivation(isLastStep && isRetry);
+      return step.submit(session, values);
+    },
     onSuccess: () => !isLastStep && showStep(stepIndex + 1),
     schema: step.schema,
   });
@@ -64,20 +68,25 @@ export function ActivationScreen({ navigation }) {
 
   usePreventRemove(stepIndex > 0 && !isInvitationInvalid, () => showStep(stepIndex - 1));
 
-  const footer = (
-    <>
-      <FormError form={form} />
-      {isInvitationInvalid ? (
-        <Button
-          label={t('activation.alreadyActivated')}
-          variant="text"
-          onPress={() => navigation.popTo(ROUTES.signIn)}
-        />
-      ) : null}
-      {isLastStep ? <TermsCheckbox form={form} /> : null}
-      <SubmitButton form={form} label={t(isLastStep ? 'activation.finish' : 'common.continue')} />
-    </>
-  );
+  const openSignIn = () => navigation.popTo(ROUTES.signIn);
+
+  // An activation whose response was lost has used the invitation.
+  const footer =
+    isInvitationInvalid && isRetriedActivation ? (
+      <>
+        <Notice isAlert message={t('activation.probablyActivated')} />
+        <Button label={t('auth.signIn')} onPress={openSignIn} />
+      </>
+    ) : (
+      <>
+        <FormError form={form} />
+        {isInvitationInvalid ? (
+          <Button label={t('activation.alreadyActivated')} variant="text" onPress={openSignIn} />
+        ) : null}
+        {isLastStep ? <TermsCheckbox form={form} /> : null}
+        <SubmitButton form={form} label={t(isLastStep ? 'activation.finish' : 'common.continue')} />
+      </>
+    );
 
   return (
     <Screen isPlain bodyProps={{ canRefresh: false }} footer={footer} title={t('activation.title')}>

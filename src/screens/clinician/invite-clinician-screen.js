@@ -24,8 +24,8 @@ export function InviteClinicianScreen({ navigation, route }) {
   const [invitedUser, setInvitedUser] = useState(null);
   const form = useAppForm({
     defaultValues: { displayName: '', email: '', role: 'clinician' },
-    onSubmit: ({ role, ...details }) =>
-      inviteClinician({ ...details, isAdmin: role === 'admin', teamId: team.id }).unwrap(),
+    onSubmit: ({ role, ...details }, { isRetry }) =>
+      inviteClinician({ ...details, isAdmin: role === 'admin', isRetry, teamId: team.id }).unwrap(),
     onSuccess: setInvitedUser,
     schema,
   });

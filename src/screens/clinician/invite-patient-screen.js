@@ -18,7 +18,7 @@ export function InvitePatientScreen({ navigation }) {
   const [invitedUser, setInvitedUser] = useState(null);
   const form = useAppForm({
     defaultValues: { displayName: '', dob: '', email: '', patientIdentifier: '', phone: '', teamId: teams[0].id },
-    onSubmit: (values) => invitePatient(values).unwrap(),
+    onSubmit: (values, { isRetry }) => invitePatient({ ...values, isRetry }).unwrap(),
     onSuccess: setInvitedUser,
     schema,
   });

@@ -23,7 +23,7 @@ function DetailsCard({ onEdit, patient }) {
 
   return (
     <Card gap="md">
-      <Row justify="space-between">
+      <Row wrap gap="sm" justify="space-between">
         <Text headingLevel={2} variant="heading">
           {t('patients.details')}
         </Text>
@@ -44,7 +44,7 @@ function AccessCard({ patient }) {
 
   return (
     <Card gap="md">
-      <Row justify="space-between">
+      <Row wrap gap="sm" justify="space-between">
         <Text headingLevel={2} variant="heading">
           {t('patients.access.title')}
         </Text>

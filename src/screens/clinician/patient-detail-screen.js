@@ -17,7 +17,9 @@ import { questionnairesTab } from '../../components/questionnaires/questionnaire
 import { readingsTab } from '../../components/readings-review/readings-tab';
 import { recoveryTab } from '../../components/recovery/recovery-tab';
 import { selfManagementTab } from '../../components/self-management/self-management-tab';
+import { getAccessStatus } from '../../domain/people';
 import { useLayout } from '../../hooks/use-layout';
+import { useRuntime } from '../../hooks/use-runtime';
 import { t } from '../../i18n';
 import { ROUTES } from '../../navigation/routes';
 import { useGetPatientQuery } from '../../store/api/patient-api';
@@ -35,6 +37,7 @@ const TABS = [
 
 export function PatientDetailScreen({ navigation, route: { params } }) {
   const { gutter } = useLayout();
+  const { getNow } = useRuntime();
   const query = useGetPatientQuery(params.patientId);
   const patient = query.error?.kind === 'refusal' ? undefined : query.currentData;
   const tab = TABS.find(({ value }) => value === params.tab) ?? TABS[0];
@@ -74,7 +77,7 @@ export function PatientDetailScreen({ navigation, route: { params } }) {
           onChange={(value) => navigation.setParams({ tab: value })}
         />
         {patient.status === 'active' ? null : (
-          <Notice message={t(`patients.statusNotices.${patient.status}`)} tone="neutral" />
+          <Notice message={t(`patients.statusNotices.${getAccessStatus(patient, getNow())}`)} tone="neutral" />
         )}
       </Stack>
       <View style={styles.content}>

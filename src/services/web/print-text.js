@@ -1,7 +1,9 @@
 /** Prints `text` alone. Printing the page would include the patients listed on it. */
 export function printText(text) {
-  const frame = Object.assign(document.createElement('iframe'), { hidden: true });
+  const frame = document.createElement('iframe');
 
+  // Some browsers print nothing from a frame with `display: none`.
+  Object.assign(frame.style, { position: 'fixed', visibility: 'hidden' });
   document.body.append(frame);
 
   const { contentDocument, contentWindow } = frame;
