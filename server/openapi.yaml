@@ -1487,6 +1487,8 @@ paths:
                   $ref: "#/components/schemas/Id"
                 phone:
                   $ref: "#/components/schemas/Phone"
+                isRetry:
+                  $ref: "#/components/schemas/IsInvitationRetry"
       responses:
         "201":
           description: The patient and the only copy of their invitation.
@@ -2940,6 +2942,8 @@ paths:
                   $ref: "#/components/schemas/Email"
                 isAdmin:
                   type: boolean
+                isRetry:
+                  $ref: "#/components/schemas/IsInvitationRetry"
       responses:
         "201":
           description: The clinician and the only copy of their invitation.
@@ -3880,6 +3884,10 @@ components:
         enteredInErrorReason:
           type: string
           nullable: true
+    IsInvitationRetry:
+      type: boolean
+      description: Set after a lost response. If an invited user has exactly these details, they get a new invitation instead
+        of a conflict.
     Question:
       type: object
       required:
