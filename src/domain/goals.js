@@ -1,4 +1,5 @@
 import { addDays } from './dates';
+import { formatNumber } from './format-number';
 
 export const MAX_GOAL_VALUE = 1_000_000;
 export const MAX_UNIT_LENGTH = 30;
@@ -6,14 +7,9 @@ export const MAX_UNIT_LENGTH = 30;
 const WEEK_DAY_COUNT = 7;
 const MAX_COUNTER_TARGET = 12;
 
-/** "2,000" */
-export function formatGoalValue(value) {
-  return value.toLocaleString('en-GB', { maximumFractionDigits: 2 });
-}
-
 /** "2,000 steps" */
 export function formatGoalAmount(value, { unit }) {
-  return `${formatGoalValue(value)} ${unit}`;
+  return `${formatNumber(value)} ${unit}`;
 }
 
 export function isTargetMet({ target, value }) {

@@ -2,7 +2,8 @@ import * as v from 'valibot';
 
 import { addDays, toCalendarDate } from '../domain/dates';
 import { MAX_SYMPTOM_COUNT, splitSymptoms } from '../domain/diary';
-import { formatGoalValue, MAX_GOAL_VALUE, MAX_UNIT_LENGTH } from '../domain/goals';
+import { formatNumber } from '../domain/format-number';
+import { MAX_GOAL_VALUE, MAX_UNIT_LENGTH } from '../domain/goals';
 import { TEXT_LIMITS } from '../domain/limits';
 import { t } from '../i18n';
 import { buildNumberSchema, buildOptionalTextSchema, buildRequiredTextSchema } from './schemas';
@@ -10,7 +11,7 @@ import { buildNumberSchema, buildOptionalTextSchema, buildRequiredTextSchema } f
 export const MAX_ENTRY_AGE_DAYS = 365;
 
 function buildAmountSchema({ decimalPlaces, emptyMessage, min }) {
-  const rangeMessage = t('common.number.outOfRange', { max: formatGoalValue(MAX_GOAL_VALUE), min });
+  const rangeMessage = t('common.number.outOfRange', { max: formatNumber(MAX_GOAL_VALUE), min });
 
   return buildNumberSchema({ decimalPlaces, emptyMessage, max: MAX_GOAL_VALUE, min, rangeMessage });
 }

@@ -24,3 +24,12 @@ export function authorizeTeamAccess(actor, teamId) {
     throw errors.notFound('the record does not exist or belongs to a team that this user is not in');
   }
 }
+
+/** The teams that a list's optional `teamId` filter selects: that team, or else all of the actor's. */
+export function authorizeTeamFilter(actor, teamId) {
+  if (!teamId) {
+    return actor.teamIds;
+  }
+  authorizeTeamAccess(actor, teamId);
+  return [teamId];
+}

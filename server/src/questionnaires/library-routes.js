@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { authorizeTeamAccess } from '../access/authorization.js';
+import { authorizeTeamAccess, authorizeTeamFilter } from '../access/authorization.js';
 import { errors } from '../errors/index.js';
 import { parseAnswers } from './answer-rules.js';
 import {
@@ -41,10 +41,7 @@ export function createLibraryRoutes({ clock, database, events }) {
     },
 
     async listQuestionnaires({ actor, query }, response) {
-      if (query.teamId) {
-        authorizeTeamAccess(actor, query.teamId);
-      }
-      response.json(await listQuestionnaires(database, query.teamId ? [query.teamId] : actor.teamIds, query));
+      response.json(await listQuestionnaires(database, authorizeTeamFilter(actor, query.teamId), query));
     },
 
     async getQuestionnaire({ actor, params }, response) {

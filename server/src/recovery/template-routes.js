@@ -1,4 +1,4 @@
-import { authorizeTeamAccess } from '../access/authorization.js';
+import { authorizeTeamAccess, authorizeTeamFilter } from '../access/authorization.js';
 import { errors } from '../errors/index.js';
 import { parseTemplateMilestones } from './rules.js';
 import { deleteTemplate, findTemplate, insertTemplate, listTemplates, updateTemplate } from './template-queries.js';
@@ -32,10 +32,7 @@ export function createTemplateRoutes({ clock, database, events }) {
     },
 
     async listRecoveryTemplates({ actor, query }, response) {
-      if (query.teamId) {
-        authorizeTeamAccess(actor, query.teamId);
-      }
-      response.json(await listTemplates(database, query.teamId ? [query.teamId] : actor.teamIds, query));
+      response.json(await listTemplates(database, authorizeTeamFilter(actor, query.teamId), query));
     },
 
     async getRecoveryTemplate({ actor, params }, response) {

@@ -1,4 +1,4 @@
-import { authorizeTeamAccess } from '../access/authorization.js';
+import { authorizeTeamAccess, authorizeTeamFilter } from '../access/authorization.js';
 import { recordAuditEvent } from '../audit/record.js';
 import { errors } from '../errors/index.js';
 import { attachFile, deleteFile, findFile } from '../files/queries.js';
@@ -55,10 +55,7 @@ export function createLibraryRoutes({ clock, database, events }) {
     },
 
     async listResources({ actor, query }, response) {
-      if (query.teamId) {
-        authorizeTeamAccess(actor, query.teamId);
-      }
-      response.json(await listResources(database, query.teamId ? [query.teamId] : actor.teamIds, query));
+      response.json(await listResources(database, authorizeTeamFilter(actor, query.teamId), query));
     },
 
     async getResource({ actor, params }, response) {

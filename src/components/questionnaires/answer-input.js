@@ -5,7 +5,7 @@ import { TEXT_LIMITS } from '../../domain/limits';
 import { useLayout } from '../../hooks/use-layout';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
-import { ScaleInput } from './scale-input';
+import { ScaleInput } from '../scale-input';
 
 const MAX_NUMBER_LENGTH = 30;
 const COUNTER_THRESHOLD = 500;
@@ -97,10 +97,14 @@ function FreeTextInput({ hasError, onChange, question, value }) {
   );
 }
 
+function ScaleAnswerInput({ onChange, question: { max, min, text }, value }) {
+  return <ScaleInput label={text} max={max} min={min} value={value} onChange={onChange} />;
+}
+
 const INPUTS = {
   multi_choice: ChoiceInput,
   number: NumberInput,
-  scale: ScaleInput,
+  scale: ScaleAnswerInput,
   single_choice: ChoiceInput,
   text: FreeTextInput,
 };

@@ -1,4 +1,5 @@
 import { countDaysBetween, formatInlineDay, formatTime } from '../../domain/dates';
+import { formatNumber } from '../../domain/format-number';
 import { countAnswers, isAnswered, isChoiceKind } from '../../domain/questionnaires';
 import { t } from '../../i18n';
 
@@ -38,7 +39,7 @@ export function describeAnswer({ kind, max, options, unit }, answer) {
   }
   const suffix = kind === 'scale' ? t('questionnaires.outOf', { maxScore: max }) : unit;
 
-  return [String(answer).trim(), suffix].filter(Boolean).join(' ');
+  return [typeof answer === 'number' ? formatNumber(answer) : answer.trim(), suffix].filter(Boolean).join(' ');
 }
 
 /** The label of the button that opens an assignment. */

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Card } from '..';
 import { getPeriodStart } from '../../domain/chart-geometry';
 import { DAY_MS, formatRelativeDay } from '../../domain/dates';
-import { formatGoalValue } from '../../domain/goals';
+import { formatNumber } from '../../domain/format-number';
 import { t } from '../../i18n';
 import { DEFAULT_DAY_COUNT, PeriodSelector } from '../charts/period-selector';
 import { TimeSeriesChart } from '../charts/time-series-chart';
@@ -17,7 +17,7 @@ export function GoalChart({ goal, today }) {
     .map((entry) => ({ entry, time: moment(entry.date).valueOf(), values: [entry.value] }))
     .filter(({ time }) => time >= from)
     .reverse();
-  const targetLabel = t('selfManagement.goals.chartTarget', { value: formatGoalValue(goal.target) });
+  const targetLabel = t('selfManagement.goals.chartTarget', { value: formatNumber(goal.target) });
 
   return (
     <Card gap="sm">

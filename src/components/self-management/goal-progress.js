@@ -1,19 +1,14 @@
 import { StyleSheet } from 'react-native';
 
 import { ProgressBar, Row, Stack, Text } from '..';
-import {
-  computeGoalPercentage,
-  formatGoalAmount,
-  formatGoalValue,
-  getGoalProgress,
-  isTargetMet,
-} from '../../domain/goals';
+import { formatNumber } from '../../domain/format-number';
+import { computeGoalPercentage, formatGoalAmount, getGoalProgress, isTargetMet } from '../../domain/goals';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 
 /** "1,400 of 2,000 steps" */
 export function describeProgress(goal, { target, value }) {
-  return t('selfManagement.goals.progress', { amount: formatGoalAmount(target, goal), value: formatGoalValue(value) });
+  return t('selfManagement.goals.progress', { amount: formatGoalAmount(target, goal), value: formatNumber(value) });
 }
 
 export function GoalProgressBar({ goal, progress }) {
@@ -33,7 +28,7 @@ export function TodayProgress({ goal, today }) {
   return (
     <Stack gap="sm">
       <Row wrap align="baseline" aria-live="polite" style={styles.total}>
-        <Text variant="value">{formatGoalValue(progress.value)}</Text>
+        <Text variant="value">{formatNumber(progress.value)}</Text>
         <Text variant="detail">
           {t('selfManagement.goals.ofTarget', { amount: formatGoalAmount(progress.target, goal) })}
         </Text>

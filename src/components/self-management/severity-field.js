@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Field } from '..';
 import { MAX_SEVERITY } from '../../domain/diary';
 import { t } from '../../i18n';
-import { ScaleInput } from '../questionnaires/scale-input';
+import { ScaleInput } from '../scale-input';
 
 /** The form's `severity`. It has no input to focus after a failed submit, so it scrolls `scrollViewRef` to itself. */
 export function SeverityField({ control, scrollViewRef }) {
@@ -22,11 +22,7 @@ export function SeverityField({ control, scrollViewRef }) {
       }}
     >
       <Field error={fieldState.error?.message} hint={t('selfManagement.diaryForm.severityHint')} label={label}>
-        <ScaleInput
-          question={{ max: MAX_SEVERITY, min: 0, text: label }}
-          value={field.value}
-          onChange={field.onChange}
-        />
+        <ScaleInput label={label} max={MAX_SEVERITY} min={0} value={field.value} onChange={field.onChange} />
       </Field>
     </View>
   );

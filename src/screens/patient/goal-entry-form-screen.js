@@ -6,7 +6,8 @@ import { FormScreen, Notice, TextField } from '../../components';
 import { EntryDateField } from '../../components/self-management/entry-date-field';
 import { GoalLoader } from '../../components/self-management/goal-loader';
 import { toCalendarDate } from '../../domain/dates';
-import { findGoalEntry, formatGoalAmount, formatGoalValue } from '../../domain/goals';
+import { formatNumber } from '../../domain/format-number';
+import { findGoalEntry, formatGoalAmount } from '../../domain/goals';
 import { buildGoalEntrySchema } from '../../forms/self-management-schemas';
 import { useAppForm } from '../../forms/use-app-form';
 import { useRuntime } from '../../hooks/use-runtime';
@@ -25,7 +26,7 @@ function describeTarget(goal, date) {
 
   return t(`selfManagement.entryForm.${entry ? 'replaces' : emptyKey}`, {
     amount: formatGoalAmount(entry?.target ?? goal.target, goal),
-    value: entry && formatGoalValue(entry.value),
+    value: entry && formatNumber(entry.value),
   });
 }
 

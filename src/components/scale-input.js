@@ -1,18 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Text, Touchable } from '..';
-import { useLayout } from '../../hooks/use-layout';
-import { colors, radii, sizes, spacing } from '../../theme';
+import { useLayout } from '../hooks/use-layout';
+import { colors, radii, sizes, spacing } from '../theme';
+import { Text } from './text';
+import { Touchable } from './touchable';
 
 const PHONE_CELL_HEIGHT = 64;
 
 /** One tile per value, none selected at first: four to a row on a phone, and one row for a clinician. */
-export function ScaleInput({ onChange, question: { max, min, text }, value }) {
+export function ScaleInput({ label, max, min, onChange, value }) {
   const { isClinician } = useLayout();
   const values = Array.from({ length: max - min + 1 }, (_value, index) => min + index);
 
   return (
-    <View aria-label={text} role="radiogroup" style={styles.grid}>
+    <View aria-label={label} role="radiogroup" style={styles.grid}>
       {values.map((option) => (
         <View key={option} style={[styles.slot, !isClinician && styles.phoneSlot]}>
           <Touchable
