@@ -64,6 +64,9 @@ export function ReadingList({ assignment, header, patient }) {
     return history && unreviewedFlags ? buildRows(partitionReadings(history, unreviewedFlags)) : [];
   }, [pages, unreviewedFlags]);
 
+  // When both requests fail, the list shows one notice, whose Retry repeats both.
+  const listQuery = { ...historyQuery, refetch: () => Promise.all([historyQuery.refetch(), flagQuery.refetch()]) };
+
   const renderRow = (row) =>
     row.readings ? (
       <SectionRow section={row} onReview={(readings) => setDialog({ assignment, name: 'review', readings })} />
@@ -82,7 +85,7 @@ export function ReadingList({ assignment, header, patient }) {
   const listHeader = (
     <>
       {header}
-      {rows.length > 0 ? <QueryState query={flagQuery} /> : null}
+      {rows.length > 0 && !historyQuery.isError ? <QueryState query={flagQuery} /> : null}
     </>
   );
 
@@ -93,7 +96,7 @@ export function ReadingList({ assignment, header, patient }) {
         header={listHeader}
         isInset={false}
         items={rows}
-        query={historyQuery}
+        query={listQuery}
         renderItem={renderRow}
       />
       {dialog ? <ReadingDialogs dialog={dialog} patient={patient} onChange={setDialog} /> : null}
