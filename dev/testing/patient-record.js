@@ -93,6 +93,7 @@ export function addPatientWithRecords(server) {
   const bodiesByOperation = {
     getAppointment: appointment,
     getLetter: letter,
+    getResource: records.resource,
     joinRoom: roomSession,
     listAppointments: buildList(appointment),
     listAuditEvents: buildList(

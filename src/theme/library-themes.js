@@ -1,12 +1,13 @@
 import { DefaultTheme } from '@react-navigation/native';
-import { configureFonts, MD3LightTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme as DefaultPaperTheme } from 'react-native-paper';
 
 import { colors, fonts } from './tokens';
 
+// Paper's Babel plugin cannot rewrite an import of MD3LightTheme, the same object, and would bundle the whole library.
 export const paperTheme = {
-  ...MD3LightTheme,
+  ...DefaultPaperTheme,
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultPaperTheme.colors,
     backdrop: colors.backdrop,
     background: colors.background,
     error: colors.error,
