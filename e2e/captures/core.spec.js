@@ -79,3 +79,14 @@ test('invitation', async ({ openTablet, server }) => {
   await tablet.getByRole('button', { name: 'Edit details' }).click();
   await captureScreen(tablet, 'core/edit-patient');
 });
+
+test('first steps', async ({ openTablet, server }) => {
+  const team = await server.createTeam({ monitoringHours: null, phone: null });
+  const tablet = await openTablet(await server.createClinician(team, { isAdmin: true }));
+
+  await getVisibleText(tablet, 'Get your team started').waitFor();
+  await captureScreen(tablet, 'core/first-steps');
+  await tablet.goto('/unknown');
+  await tablet.getByRole('heading', { name: 'Page not found' }).waitFor();
+  await captureScreen(tablet, 'core/not-found');
+});

@@ -1,3 +1,4 @@
+import { Children } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAnnouncement } from '../hooks/use-announcement';
@@ -21,6 +22,8 @@ export function Notice({ children, icon, isAlert = false, message, title, tone =
 
   useAnnouncement(isAlert && [title, message].filter(Boolean).join('. '));
   const { hasLargeText } = useLayout();
+  // A link's touch target already has space below its text.
+  const endsWithLink = Children.toArray(children).at(-1)?.props?.variant === 'link';
   const Container = hasLargeText ? Stack : Row;
 
   return (
@@ -29,7 +32,7 @@ export function Notice({ children, icon, isAlert = false, message, title, tone =
       aria-live={isAlert ? 'assertive' : undefined}
       gap="md"
       role={isAlert ? 'alert' : undefined}
-      style={[styles.notice, { backgroundColor: background }]}
+      style={[styles.notice, endsWithLink && styles.noticeWithLink, { backgroundColor: background }]}
     >
       <Icon color={foreground} name={icon ?? DEFAULT_ICONS[tone]} />
       <Stack fill={!hasLargeText} style={hasLargeText ? styles.stackedText : null}>
@@ -47,5 +50,6 @@ export function Notice({ children, icon, isAlert = false, message, title, tone =
 
 const styles = StyleSheet.create({
   notice: { borderRadius: radii.card, padding: spacing.lg },
+  noticeWithLink: { paddingBottom: spacing.xs },
   stackedText: { alignSelf: 'stretch' },
 });

@@ -69,7 +69,7 @@ function RecordIdentity({ patientId }) {
 }
 
 export function ClinicianHeader({ actions, isTab, leading, onBack, patientId, subtitle, title }) {
-  const { gutter } = useLayout();
+  const { fontScale, gutter } = useLayout();
   const insets = useSafeAreaInsets();
   const padding = {
     paddingLeft: isTab ? gutter : gutter - spacing.lg,
@@ -79,7 +79,7 @@ export function ClinicianHeader({ actions, isTab, leading, onBack, patientId, su
 
   return (
     <Row wrap gap="md" justify="flex-end" style={[styles.clinicianHeader, padding]}>
-      <Row gap="md" style={styles.clinicianTitle}>
+      <Row gap="md" style={[styles.clinicianTitle, { flexBasis: (isTab ? 180 : 300) * fontScale }]}>
         {isTab ? null : (
           <Stack style={styles.clinicianBack}>
             <BackButton onBack={onBack} />
@@ -105,7 +105,7 @@ export function ClinicianHeader({ actions, isTab, leading, onBack, patientId, su
 const styles = StyleSheet.create({
   clinicianBack: { marginRight: -spacing.md },
   clinicianHeader: { paddingBottom: spacing.lg },
-  clinicianTitle: { flexBasis: 300, flexGrow: 1, flexShrink: 1, minHeight: 48 },
+  clinicianTitle: { flexGrow: 1, flexShrink: 1, minHeight: 48 },
   patientHeader: { backgroundColor: colors.primary, paddingBottom: spacing.sm, paddingHorizontal: spacing.xs },
   patientTabHeader: { paddingLeft: spacing.lg },
   title: { flex: 1 },

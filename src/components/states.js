@@ -40,6 +40,17 @@ export function LoadingState() {
 }
 
 export function ErrorState({ error, onRetry }) {
+  if (error.code === 'not_found') {
+    return (
+      <EmptyState
+        icon="file-question-outline"
+        message={t('common.errors.notFoundMessage')}
+        title={t('common.errors.notFoundTitle')}
+        tone="neutral"
+      />
+    );
+  }
+
   const { message, title = t('common.errors.loadTitle') } = describeError(error);
   const icon = isConnectionError(error) ? 'cloud-off-outline' : 'alert-circle-outline';
 

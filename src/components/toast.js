@@ -7,13 +7,17 @@ import { radii, sizes, spacing } from '../theme';
 import { Text } from './text';
 
 const DURATION_MS = 3_500;
+const NAVIGATION_BAR_HEIGHT = 64;
 
-/** On a phone it lies between the header's buttons, where it covers no control and the keyboard cannot hide it. */
+/**
+ * Placed where it covers no control: for a patient between the header's buttons, which the keyboard cannot hide, and for
+ * a clinician in the middle of the bottom edge.
+ */
 export function Toast({ message, onDismiss }) {
-  const { isClinician } = useLayout();
+  const { isClinician, isPhoneWidth } = useLayout();
   const insets = useSafeAreaInsets();
   const position = isClinician
-    ? [styles.clinicianLayer, { bottom: insets.bottom, left: insets.left }]
+    ? [styles.clinicianLayer, { bottom: insets.bottom + (isPhoneWidth ? NAVIGATION_BAR_HEIGHT : spacing.xs) }]
     : [styles.patientLayer, { top: insets.top }];
 
   return (
@@ -28,7 +32,7 @@ export function Toast({ message, onDismiss }) {
 }
 
 const styles = StyleSheet.create({
-  clinicianLayer: { maxWidth: sizes.narrowWidth, minWidth: 208, padding: spacing.xs },
+  clinicianLayer: { alignSelf: 'center', maxWidth: sizes.narrowWidth },
   layer: { pointerEvents: 'none', position: 'absolute' },
   patientLayer: { left: sizes.touchTarget - spacing.xs, right: sizes.touchTarget - spacing.xs },
   toast: { borderRadius: radii.field },

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { EmptyState, Icon, PagedList, PatientName, Row, Touchable } from '..';
 import { parseDate } from '../../domain/parse-date';
 import { useDebouncedValue } from '../../hooks/use-debounced-value';
+import { useLayout } from '../../hooks/use-layout';
 import { t } from '../../i18n';
 import { ROUTES } from '../../navigation/routes';
 import { useListPatientsInfiniteQuery } from '../../store/api/patient-api';
@@ -15,6 +16,7 @@ const SEARCH_DELAY_MS = 150;
 
 function PatientRow({ patient }) {
   const navigation = useNavigation();
+  const { isCramped } = useLayout();
 
   return (
     <>
@@ -29,7 +31,13 @@ function PatientRow({ patient }) {
         <Icon color="outline" name="chevron-right" />
       </Touchable>
       {patient.status === 'invited' ? (
-        <Row wrap aria-label={patient.displayName} gap="sm" role="group" style={styles.actions}>
+        <Row
+          wrap
+          aria-label={patient.displayName}
+          gap="sm"
+          role="group"
+          style={[styles.actions, !isCramped && styles.indentedActions]}
+        >
           <UserAccessActions user={patient} />
         </Row>
       ) : null}
@@ -62,7 +70,8 @@ export function PatientList({ header, searchText, status }) {
 }
 
 const styles = StyleSheet.create({
-  actions: { paddingBottom: spacing.md, paddingLeft: 56 },
+  actions: { paddingBottom: spacing.md },
+  indentedActions: { paddingLeft: 56 },
   name: { flexBasis: 260, flexGrow: 1, flexShrink: 1 },
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
 });

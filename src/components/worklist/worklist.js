@@ -56,7 +56,7 @@ function ItemList({ kind, query, ...props }) {
 }
 
 export function Worklist() {
-  const { gutter } = useLayout();
+  const { gutter, isShort } = useLayout();
   const [kind, setKind] = useState();
   const countQuery = useCountWorklistItemsQuery(undefined, WORKLIST_POLLING);
   const itemQuery = useListWorklistItemsInfiniteQuery({ kind }, WORKLIST_POLLING);
@@ -70,23 +70,36 @@ export function Worklist() {
       tone="success"
     />
   );
+  const summary = (
+    <>
+      <NotLiveNotice />
+      <Stack gap="xs">
+        <WorklistCounts query={countQuery} selectedKind={kind} onChange={setKind} />
+        {kind ? (
+          <Row wrap gap="md">
+            <Text variant="detail">{t('worklist.filteredBy', { kind: t(`worklist.kinds.${kind}`) })}</Text>
+            <Button isCompact label={t('worklist.showAll')} variant="link" onPress={() => setKind(undefined)} />
+          </Row>
+        ) : null}
+      </Stack>
+    </>
+  );
 
-  // The counts and the notice stay in view, so that a new flag is seen however far the list is scrolled.
+  // Where there is room the summary stays in view, so that a new flag is seen however far the list is scrolled.
   return (
     <>
-      <Stack gap="md" style={{ paddingBottom: kind ? spacing.xs : spacing.lg, paddingHorizontal: gutter }}>
-        <NotLiveNotice />
-        <Stack gap="xs">
-          <WorklistCounts query={countQuery} selectedKind={kind} onChange={setKind} />
-          {kind ? (
-            <Row wrap gap="md">
-              <Text variant="detail">{t('worklist.filteredBy', { kind: t(`worklist.kinds.${kind}`) })}</Text>
-              <Button isCompact label={t('worklist.showAll')} variant="link" onPress={() => setKind(undefined)} />
-            </Row>
-          ) : null}
+      {isShort ? null : (
+        <Stack gap="md" style={{ paddingBottom: kind ? spacing.xs : spacing.lg, paddingHorizontal: gutter }}>
+          {summary}
         </Stack>
-      </Stack>
-      <ItemList key={kind} empty={kind ? empty : <GettingStarted>{empty}</GettingStarted>} kind={kind} query={query} />
+      )}
+      <ItemList
+        key={kind}
+        empty={kind ? empty : <GettingStarted>{empty}</GettingStarted>}
+        header={isShort ? summary : null}
+        kind={kind}
+        query={query}
+      />
     </>
   );
 }

@@ -37,6 +37,8 @@ export const common = {
     connectionMessage: 'Check your internet connection and try again.',
     timeoutTitle: 'This is taking too long',
     loadTitle: 'We could not load this',
+    notFoundTitle: 'This is not available',
+    notFoundMessage: 'It may have been removed, or you may no longer have access to it.',
     actionTitle: 'That did not work',
     unexpected: 'Something went wrong. Please try again.',
     refreshFailed: 'This could not be updated, so it may be out of date.',

@@ -11,9 +11,9 @@ import { TermsScreen } from '../../screens/shared/terms-screen';
 import { ROUTES } from '../routes';
 
 const PUBLIC_SCREENS = [
-  { component: HelpScreen, name: ROUTES.help, path: 'help' },
-  { component: TermsScreen, name: ROUTES.terms, path: 'terms' },
-  { component: PrivacyNoticeScreen, name: ROUTES.privacyNotice, path: 'privacy' },
+  { component: HelpScreen, name: ROUTES.help, path: 'settings/help' },
+  { component: TermsScreen, name: ROUTES.terms, path: 'settings/terms' },
+  { component: PrivacyNoticeScreen, name: ROUTES.privacyNotice, path: 'settings/privacy' },
 ];
 
 const ACCOUNT_SCREENS = [
