@@ -1,6 +1,8 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 const path = require('node:path');
 
+const babelConfig = require('./babel.config');
+
 const BLOCKED_DIRECTORIES = ['android', 'build', 'coverage', 'e2e', 'ios', 'server', 'test-results'];
 
 const escapeRegExp = (text) => text.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&');
@@ -12,8 +14,8 @@ const createDirectoryPattern = (directory) =>
 const defaultConfig = getDefaultConfig(__dirname);
 
 module.exports = mergeConfig(defaultConfig, {
-  // Babel inlines these variables, and Metro's transform cache key does not include the environment.
-  cacheVersion: JSON.stringify([process.env.API_BASE_URL, process.env.SENTRY_DSN]),
+  // Metro's transform cache key includes neither Babel's configuration nor the variables that it inlines.
+  cacheVersion: JSON.stringify([babelConfig, process.env.API_BASE_URL, process.env.SENTRY_DSN]),
   resolver: {
     blockList: [defaultConfig.resolver.blockList, BLOCKED_DIRECTORIES.map(createDirectoryPattern)].flat(),
   },
