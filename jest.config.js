@@ -1,7 +1,10 @@
+const { availableParallelism } = require('node:os');
+
 // Date tests are written in this zone. Workers inherit it.
 process.env.TZ = 'Europe/London';
 
 module.exports = {
+  maxWorkers: Math.min(availableParallelism(), 4),
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/src', '<rootDir>/dev'],

@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { delimiter, join } from 'node:path';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
@@ -37,5 +38,6 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/London',
   },
-  workers: '75%',
+  // More workers would starve the video calls of CPU, and exceed PostgreSQL's default of 100 connections.
+  workers: availableParallelism() >= 4 ? 3 : 2,
 });
