@@ -1765,7 +1765,7 @@ paths:
       - $ref: "#/components/parameters/PatientId"
     post:
       operationId: createQuestionnaireAssignment
-      summary: Assigns a snapshot of a library questionnaire.
+      summary: Assigns a snapshot of a library questionnaire. With a client-made `id`, a replay answers 200.
       x-access: clinician
       requestBody:
         required: true
@@ -1778,11 +1778,19 @@ paths:
                 - dueAt
               additionalProperties: false
               properties:
+                id:
+                  $ref: "#/components/schemas/Id"
                 questionnaireId:
                   $ref: "#/components/schemas/Id"
                 dueAt:
                   $ref: "#/components/schemas/Instant"
       responses:
+        "200":
+          description: The assignment.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/QuestionnaireAssignment"
         "201":
           description: The assignment.
           content:

@@ -4,6 +4,7 @@ import { callFake, getVisibleText } from '../support/fixtures.js';
 import { clickButton, openQuestionnaires } from '../support/questionnaires.js';
 
 const ASSIGNMENTS_URL = /questionnaire-assignments/;
+const LIBRARY_URL = /\/v1\/questionnaires/;
 
 const capture = (page, name) => captureScreen(page, `questionnaires/${name}`);
 
@@ -114,4 +115,20 @@ test('library', async ({ openTablet, sample }) => {
   await tablet.getByRole('checkbox', { name: /Work out a score/ }).click();
   await clickButton(tablet, 'Save questionnaire');
   await capture(tablet, 'editor-errors');
+});
+
+test('library states', async ({ openTablet, server }) => {
+  const { clinician, patient } = await server.createCareGroup();
+  const tablet = await openTablet(clinician, { path: `/patients/${patient.id}/assign-questionnaire` });
+
+  await getVisibleText(tablet, 'No questionnaires in the library').waitFor();
+  await capture(tablet, 'assign-empty');
+  await stallRequests(tablet, LIBRARY_URL);
+  await tablet.goto('/library?tab=questionnaires');
+  await tablet.getByRole('button', { name: 'New questionnaire' }).waitFor();
+  await capture(tablet, 'library-loading');
+  await failRequests(tablet, LIBRARY_URL);
+  await tablet.reload();
+  await getVisibleText(tablet, 'We could not load this').waitFor();
+  await capture(tablet, 'library-error');
 });

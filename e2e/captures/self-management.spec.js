@@ -73,17 +73,34 @@ test('long content', async ({ openPhone, openTablet, server }) => {
 
   await createAssignedResource(group, { title: LONG_TEXT });
   await createGoal(group, { label: LONG_TEXT, target: 1_000_000, unit: 'repetitions on each side' });
-  await putDiaryEntry(group.patient, {
-    severity: 10,
-    symptoms: ['Pain', LONG_TEXT],
-    text: `${LONG_TEXT}. `.repeat(20),
-  });
+
+  const { body: editedEntry } = await putDiaryEntry(group.patient);
+  const { body: removedEntry } = await putDiaryEntry(group.patient, { date: '2026-03-08' });
+  const longEntry = { severity: 10, symptoms: ['Pain', LONG_TEXT], text: `${LONG_TEXT}. `.repeat(20) };
+
+  await putDiaryEntry(group.patient, longEntry, editedEntry.id);
+  await group.patient.strictApi.delete(`/patients/${group.patient.id}/diary-entries/${removedEntry.id}`);
   await captureSections(await openPhone(group.patient), 'long');
 
   const tablet = await openTablet(group.clinician, { path: getRecordPath(group.patient) });
 
   await getVisibleText(tablet, 'Not opened').waitFor();
+  await getButton(tablet, 'Show 1 earlier version').click();
   await capture(tablet, 'record-long');
+});
+
+test('guide states', async ({ openPhone, server }) => {
+  const group = await server.createCareGroup();
+  const { id } = await createAssignedResource(group);
+  const phone = await openPhone(group.patient, { prepare: (page) => failRequests(page, /\/resources\/[\w-]+(\?|$)/) });
+
+  await openSelfManagement(phone, 'Guides');
+  await getButton(phone, /^Swelling/).click();
+  await getButton(phone, 'Retry').waitFor();
+  await capture(phone, 'guide-error');
+  await group.clinician.strictApi.delete(`/resources/${id}`);
+  await getVisibleText(phone, 'no longer available').waitFor();
+  await capture(phone, 'guide-removed');
 });
 
 test('record', async ({ openTablet, sample }) => {

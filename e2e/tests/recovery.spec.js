@@ -6,9 +6,11 @@ const getRecoveryTab = (phone) => phone.getByRole('tab', { name: 'Recovery' });
 const getMilestone = (phone, name) => phone.getByRole('checkbox', { exact: true, name });
 
 test('acceptance check 12: recovery progress, 4 of 8 shows 50% on Recovery and Home', async ({ openPhone, server }) => {
+  server.clock.setTime('2026-03-10T10:00Z');
+
   const group = await server.createCareGroup();
 
-  await assignPlan(group, { milestones: buildMilestones(8) });
+  await assignPlan(group, { milestones: buildMilestones(8), procedureDate: '2026-03-10' });
 
   const phone = await openPhone(group.patient);
 

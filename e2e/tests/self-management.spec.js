@@ -13,6 +13,9 @@ import {
 
 const getRecordPath = (patient) => `/patients/${patient.id}?tab=self-management`;
 
+// Goals and diary entries belong to a date, so no test may cross midnight.
+test.beforeEach(({ server }) => server.clock.setTime('2026-03-10T10:00Z'));
+
 async function startResource(tablet, kind, title) {
   await getButton(tablet, 'Add resource').click();
   await tablet.getByRole('radio', { name: kind }).click();

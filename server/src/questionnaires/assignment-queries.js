@@ -10,9 +10,11 @@ const COLUMNS = sql`
 
 const SORT_TIME = sql`coalesce(submitted_at, due_at)`;
 
+/** Returns null when the id is already stored. */
 export function insertAssignment(database, columns) {
   return database.queryRow(
-    sql`INSERT INTO questionnaire_assignments ${buildInsertValues(columns)} RETURNING ${COLUMNS}`,
+    sql`INSERT INTO questionnaire_assignments ${buildInsertValues(columns)}
+      ON CONFLICT (id) DO NOTHING RETURNING ${COLUMNS}`,
   );
 }
 

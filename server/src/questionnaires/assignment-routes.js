@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
 import { authorizePatientAccess } from '../access/authorization.js';
@@ -13,7 +14,7 @@ import {
   listScores,
   updateAssignment,
 } from './assignment-queries.js';
-import { assertNotSubmitted, assertOpen, serializeAssignment } from './assignment-rules.js';
+import { assertNotSubmitted, assertOpen, assertReplay, serializeAssignment } from './assignment-rules.js';
 import { findAuthorizedQuestionnaire } from './library-routes.js';
 import { scoreAnswers } from './scoring.js';
 
@@ -45,23 +46,35 @@ export function createAssignmentRoutes({ clock, database, events }) {
     async createQuestionnaireAssignment({ actor, body, patient }, response) {
       const now = clock.now();
       const questionnaire = await findAuthorizedQuestionnaire(database, actor, body.questionnaireId);
-      const assignment = await database.runTransaction(async (transaction) => {
+      const columns = {
+        createdAt: now,
+        dueAt: body.dueAt,
+        id: body.id ?? randomUUID(),
+        patientId: patient.id,
+        questionnaireId: questionnaire.id,
+        questionnaireVersion: questionnaire.version,
+        questions: JSON.stringify(questionnaire.questions),
+        scored: questionnaire.scored,
+        title: questionnaire.title,
+      };
+      const insertedAssignment = await database.runTransaction(async (transaction) => {
         await lockOpenRecord(transaction, patient.id);
-        await recordAuditEvent(transaction, { action: 'questionnaires.assigned', actor, now, patientId: patient.id });
-        return insertAssignment(transaction, {
-          createdAt: now,
-          dueAt: body.dueAt,
-          patientId: patient.id,
-          questionnaireId: questionnaire.id,
-          questionnaireVersion: questionnaire.version,
-          questions: JSON.stringify(questionnaire.questions),
-          scored: questionnaire.scored,
-          title: questionnaire.title,
-        });
-      });
 
-      events.publishToRecord(patient, { assignmentId: assignment.id, type: 'questionnaire.updated' });
-      response.status(201).json(serializeAssignment(assignment, actor, now));
+        const row = await insertAssignment(transaction, columns);
+
+        if (row) {
+          await recordAuditEvent(transaction, { action: 'questionnaires.assigned', actor, now, patientId: patient.id });
+        }
+        return row;
+      });
+      const assignment = insertedAssignment ?? (await findAssignment(database, columns.id));
+
+      if (insertedAssignment) {
+        events.publishToRecord(patient, { assignmentId: assignment.id, type: 'questionnaire.updated' });
+      } else {
+        assertReplay(assignment, columns);
+      }
+      response.status(insertedAssignment ? 201 : 200).json(serializeAssignment(assignment, actor, now));
     },
 
     async listQuestionnaireAssignments({ actor, patient, query }, response) {

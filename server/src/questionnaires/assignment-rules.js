@@ -10,6 +10,15 @@ function getStatus(assignment, now) {
   return assignment.status !== 'submitted' && now > computeExpiry(assignment) ? 'expired' : assignment.status;
 }
 
+/** Throws unless `assignment`, found by a request's client-made id, is the one that the request describes. */
+export function assertReplay(assignment, { dueAt, id, patientId, questionnaireId }) {
+  const isSameRecord = assignment?.patientId === patientId && assignment.questionnaireId === questionnaireId;
+
+  if (!isSameRecord || new Date(assignment.dueAt).getTime() !== Date.parse(dueAt)) {
+    throw errors.idConflict(`id ${id} belongs to an assignment with other values`);
+  }
+}
+
 export function assertNotSubmitted({ id, status }) {
   if (status === 'submitted') {
     throw errors.questionnaireSubmitted(`assignmentId ${id} has status submitted`);

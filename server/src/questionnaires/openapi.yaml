@@ -106,7 +106,7 @@ paths:
     parameters: [$ref: '#/components/parameters/PatientId']
     post:
       operationId: createQuestionnaireAssignment
-      summary: Assigns a snapshot of a library questionnaire.
+      summary: Assigns a snapshot of a library questionnaire. With a client-made `id`, a replay answers 200.
       x-access: clinician
       requestBody:
         required: true
@@ -117,12 +117,14 @@ paths:
               required: [questionnaireId, dueAt]
               additionalProperties: false
               properties:
+                id: { $ref: '#/components/schemas/Id' }
                 questionnaireId: { $ref: '#/components/schemas/Id' }
                 dueAt: { $ref: '#/components/schemas/Instant' }
       responses:
         '201': &assignment
           description: The assignment.
           content: { application/json: { schema: { $ref: '#/components/schemas/QuestionnaireAssignment' } } }
+        '200': *assignment
     get:
       operationId: listQuestionnaireAssignments
       summary: The patient's assignments, latest first by submittedAt, or by dueAt when not submitted.

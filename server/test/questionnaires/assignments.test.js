@@ -200,3 +200,21 @@ test("answers 404 for another patient's assignment and to another team", async (
 
   expect(responses.map(({ status }) => status)).toEqual([404, 404, 404, 404, 404]);
 });
+
+describe('assigning again with the same id', () => {
+  function postAgain({ clinician, patient }, { dueAt, id, questionnaireId }) {
+    return clinician.api.post(`/patients/${patient.id}/questionnaire-assignments`, { dueAt, id, questionnaireId });
+  }
+
+  test('answers with the stored assignment', async () => {
+    const { assignment, ...group } = await createAssignedPatient();
+
+    expect(await postAgain(group, assignment)).toMatchObject({ body: assignment, status: 200 });
+  });
+
+  test('is refused for another patient', async () => {
+    const { assignment, clinician, team } = await createAssignedPatient();
+
+    expect((await postAgain({ clinician, patient: await server.createPatient(team) }, assignment)).status).toBe(409);
+  });
+});

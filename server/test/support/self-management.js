@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-export const ARTICLE = { body: 'Rest with your leg raised.', kind: 'article', title: 'Swelling' };
+const ARTICLE = { body: 'Rest with your leg raised.', kind: 'article', title: 'Swelling' };
 export const STEPS_GOAL = { label: 'Daily steps', target: 2000, unit: 'steps' };
 export const DIARY_ENTRY = { date: '2026-03-09', severity: 4, symptoms: ['Pain'], text: 'Stiff this morning' };
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { Button, Chip, ListRow, Row } from '..';
+import { Button, Chip, ListRow, Row, Text } from '..';
 import { countDaysBetween, formatInlineDay, formatRelativeDay } from '../../domain/dates';
 import { useLayout } from '../../hooks/use-layout';
 import { t } from '../../i18n';
@@ -30,10 +30,11 @@ export function OpenAssignmentRow({ action, assignment, now }) {
   return (
     <ListRow
       icon="clipboard-text-outline"
-      subtitle={`${describeDueDate(assignment, now)} · ${describeProgress(assignment)}`}
+      subtitle={describeDueDate(assignment, now)}
       title={assignment.title}
       trailing={<Button isCompact {...action} />}
     >
+      <Text variant="detail">{describeProgress(assignment)}</Text>
       {isOverdue ? (
         <Row style={styles.chips}>
           <Chip

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Card, Chip, Icon, Row, Stack, Text, Touchable } from '..';
 import { addDays, formatInlineDay, formatRelativeDay } from '../../domain/dates';
+import { useLayout } from '../../hooks/use-layout';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { describeDay } from './descriptions';
@@ -28,6 +29,7 @@ export function DoneChip({ completedAt, now }) {
 /** The patient's card, which opens to its guidance and tick control. The current one is open until they close it. */
 export function MilestoneCard({ isCurrent, onToggle, ...headingProps }) {
   const { milestone, now } = headingProps;
+  const { hasLargeText } = useLayout();
   const [isOpenedByUser, setIsOpenedByUser] = useState(null);
   const isOpen = isOpenedByUser ?? isCurrent;
 
@@ -41,8 +43,8 @@ export function MilestoneCard({ isCurrent, onToggle, ...headingProps }) {
     <Card gap="sm" isSelected={isCurrent} style={styles.card}>
       <Touchable aria-expanded={isOpen} style={styles.heading} onPress={() => setIsOpenedByUser(!isOpen)}>
         <MilestoneHeading {...headingProps} />
-        {milestone.isPending ? <Icon name="clock-outline" size={20} /> : null}
-        <Icon color="outline" name={isOpen ? 'chevron-up' : 'chevron-down'} />
+        {milestone.isPending && !hasLargeText ? <Icon name="clock-outline" size={20} /> : null}
+        {hasLargeText ? null : <Icon color="outline" name={isOpen ? 'chevron-up' : 'chevron-down'} />}
       </Touchable>
       {isOpen && milestone.guidance ? <Text color="textSecondary">{milestone.guidance}</Text> : null}
       {isOpen && milestone.completedAt ? (

@@ -61,6 +61,7 @@ export function AssignResourcesButton({ patient }) {
 
   return (
     <Button
+      isCompact
       icon="plus"
       label={t('resources.assign.title')}
       onPress={() => navigation.navigate(ROUTES.assignResources, { patientId: patient.id })}

@@ -29,8 +29,9 @@ export function ResourceAdminActions({ resource: { id, title } }) {
 
   return (
     <Row gap="sm">
-      <Button label={t('resources.library.delete')} variant="dangerText" onPress={deleteResource} />
+      <Button isCompact label={t('resources.library.delete')} variant="dangerText" onPress={deleteResource} />
       <Button
+        isCompact
         icon="pencil-outline"
         label={t('common.edit')}
         variant="secondary"

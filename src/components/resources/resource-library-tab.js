@@ -13,6 +13,7 @@ export function AddResourceButton({ teamId }) {
 
   return (
     <Button
+      isCompact
       icon="plus"
       label={t('resources.library.add')}
       onPress={() => navigation.navigate(ROUTES.resourceForm, { teamId })}

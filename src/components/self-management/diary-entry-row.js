@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip, ListRow, Row, Text } from '..';
 import { formatRelativeDay } from '../../domain/dates';
+import { useLayout } from '../../hooks/use-layout';
 import { t } from '../../i18n';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { DiaryRevisions } from './diary-revisions';
@@ -23,15 +24,21 @@ function SeverityTile({ severity }) {
 /** `maxLineCount` shortens the notes. Only a clinician's entries have `removedAt` and `revisions`. */
 export function DiaryEntryRow({ entry, maxLineCount, onPress, today }) {
   const { date, editedAt, isPending, removedAt, revisions, severity, symptoms, text } = entry;
+  const { hasLargeText } = useLayout();
   const day = formatRelativeDay(date, today);
 
   return (
     <ListRow
-      leading={<SeverityTile severity={severity} />}
+      leading={hasLargeText ? null : <SeverityTile severity={severity} />}
       subtitle={editedAt ? `${day} · ${t('selfManagement.diary.edited')}` : day}
       title={symptoms.join(', ') || t('selfManagement.diary.noSymptoms')}
       onPress={onPress}
     >
+      {hasLargeText ? (
+        <Text color="primary" variant="label">
+          {t('selfManagement.diary.severityOutOf', { severity })}
+        </Text>
+      ) : null}
       {text ? (
         <Text color="text" numberOfLines={maxLineCount} style={styles.line} variant="detail">
           {text}

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Field, OptionRow, Row } from '..';
 import { addDays, toCalendarDate } from '../../domain/dates';
 import { MAX_ENTRY_AGE_DAYS } from '../../forms/self-management-schemas';
+import { useFieldFocus } from '../../hooks/use-field-focus';
 import { useNow } from '../../hooks/use-now';
 import { useServices } from '../../hooks/use-runtime';
 import { t } from '../../i18n';
@@ -16,6 +17,7 @@ export function EntryDateField({ control, onChange }) {
   const { DateTimeInput } = useServices();
   const now = useNow();
   const { field, fieldState } = useController({ control, name: 'date' });
+  const focusProps = useFieldFocus(field);
   const [isPickerRequested, setIsPickerRequested] = useState(false);
   const shortcuts = [
     { date: toCalendarDate(now), label: t('common.today') },
@@ -31,7 +33,7 @@ export function EntryDateField({ control, onChange }) {
   }
 
   return (
-    <Field error={fieldState.error?.message} label={t('selfManagement.date.label')}>
+    <Field error={fieldState.error?.message} label={t('selfManagement.date.label')} {...focusProps}>
       <Row wrap aria-label={t('selfManagement.date.label')} gap="sm" role="radiogroup">
         {shortcuts.map((shortcut) => (
           <OptionRow

@@ -1,29 +1,24 @@
-import { useImperativeHandle, useRef } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { Field } from '..';
 import { MAX_SEVERITY } from '../../domain/diary';
+import { useFieldFocus } from '../../hooks/use-field-focus';
 import { t } from '../../i18n';
 import { ScaleInput } from '../scale-input';
 
-/** The form's `severity`. It has no input to focus after a failed submit, so it scrolls `scrollViewRef` to itself. */
-export function SeverityField({ control, scrollViewRef }) {
+export function SeverityField({ control }) {
   const { field, fieldState } = useController({ control, name: 'severity' });
-  const offsetRef = useRef(0);
+  const focusProps = useFieldFocus(field);
   const label = t('selfManagement.diaryForm.severity');
 
-  useImperativeHandle(field.ref, () => ({ focus: () => scrollViewRef.current.scrollTo({ y: offsetRef.current }) }));
-
   return (
-    <View
-      onLayout={({ nativeEvent }) => {
-        offsetRef.current = nativeEvent.layout.y;
-      }}
+    <Field
+      error={fieldState.error?.message}
+      hint={t('selfManagement.diaryForm.severityHint')}
+      label={label}
+      {...focusProps}
     >
-      <Field error={fieldState.error?.message} hint={t('selfManagement.diaryForm.severityHint')} label={label}>
-        <ScaleInput label={label} max={MAX_SEVERITY} min={0} value={field.value} onChange={field.onChange} />
-      </Field>
-    </View>
+      <ScaleInput label={label} max={MAX_SEVERITY} min={0} value={field.value} onChange={field.onChange} />
+    </Field>
   );
 }

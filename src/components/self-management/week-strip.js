@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
   level: { backgroundColor: colors.onPrimarySecondary, bottom: 0, position: 'absolute', width: '100%' },
   marker: {
     alignItems: 'center',
-    borderColor: colors.divider,
+    borderColor: colors.outline,
     borderRadius: radii.round,
     borderWidth: 1,
     height: 28,

@@ -1,5 +1,7 @@
 import moment from 'moment';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import uuid from 'react-native-uuid';
 import * as v from 'valibot';
 
 import { DateTimeField, FormScreen } from '../../components';
@@ -36,9 +38,11 @@ function AssignForm({ navigation, patientId, questionnaires }) {
   const now = useNow();
   const { showToast } = useFeedback();
   const [assignQuestionnaire] = useAssignQuestionnaireMutation();
+  // One id for the life of the form, so that Retry after a lost response cannot assign twice.
+  const [id] = useState(() => uuid.v4());
   const form = useAppForm({
     defaultValues: { dueAt: moment(now).add(DEFAULT_LEAD_DAYS, 'days').toDate(), questionnaireId: null },
-    onSubmit: (values) => assignQuestionnaire({ ...values, patientId }).unwrap(),
+    onSubmit: (values) => assignQuestionnaire({ ...values, id, patientId }).unwrap(),
     onSuccess() {
       showToast(t('questionnaires.assign.assigned'));
       navigation.goBack();

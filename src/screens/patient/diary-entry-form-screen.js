@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import uuid from 'react-native-uuid';
 import { useSelector } from 'react-redux';
 
@@ -57,7 +57,6 @@ export function DiaryEntryFormScreen({ navigation, route: { params: { entryId, f
     ...storedEntry,
     ...failedItem?.request.body,
   }));
-  const scrollViewRef = useRef(null);
   const [isDeleted, setIsDeleted] = useState(false);
   const form = useAppForm({
     defaultValues: {
@@ -86,7 +85,6 @@ export function DiaryEntryFormScreen({ navigation, route: { params: { entryId, f
 
   return (
     <FormScreen
-      bodyProps={{ canRefresh: false, ref: scrollViewRef }}
       form={{ ...form, isSaved: () => isDeleted || form.isSaved() }}
       submitLabel={t('selfManagement.diaryForm.save')}
       title={t(`selfManagement.diaryForm.${entryId ? 'editTitle' : 'addTitle'}`)}
@@ -94,7 +92,7 @@ export function DiaryEntryFormScreen({ navigation, route: { params: { entryId, f
       {failedItem ? <Notice message={failedItem.failure.message} title={t('navigation.notSent')} tone="error" /> : null}
       <Notice message={t('selfManagement.diary.notice')} />
       <EntryDateField control={control} />
-      <SeverityField control={control} scrollViewRef={scrollViewRef} />
+      <SeverityField control={control} />
       <ChoiceField
         isInline
         isMultiple
