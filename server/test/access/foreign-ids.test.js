@@ -34,6 +34,7 @@ const OTHER_PATIENT_CASES = [
   ['createAppointment', 'body.clinicianId', '{patient.id}', 422],
   ['createAppointment', 'body.id', '{appointment.id}', 409],
   ['createGoal', 'body.id', '{goal.id}', 409],
+  ['createQuestionnaireAssignment', 'body.id', '{questionnaireAssignment.id}', 409],
   ['createReading', 'body.assignmentId', '{measureAssignment.id}', 404],
   ['createReading', 'body.id', '{reading.id}', 409],
   ['createResource', 'body.fileId', '{letter.file.id}', 422],
