@@ -85,8 +85,10 @@ test('long content', async ({ openPhone, openTablet, server }) => {
   const tablet = await openTablet(group.clinician, { path: getRecordPath(group.patient) });
 
   await getVisibleText(tablet, 'Not opened').waitFor();
-  await getButton(tablet, 'Show 1 earlier version').click();
   await capture(tablet, 'record-long');
+  await getButton(tablet, 'Open diary').click();
+  await getButton(tablet, 'Show 1 earlier version').click();
+  await capture(tablet, 'diary-revisions');
 });
 
 test('guide states', async ({ openPhone, server }) => {
