@@ -74,15 +74,20 @@ test('resending shows a new code', async ({ openTablet, server }) => {
   await expect(tablet.getByRole('dialog')).toContainText(`We have emailed this to ${user.email}`);
 });
 
-test("a clinician corrects a patient's date of birth", async ({ openTablet, server }) => {
+test("a clinician corrects a date of birth without undoing the patient's own change", async ({
+  openTablet,
+  server,
+}) => {
   const { clinician, patient } = await server.createCareGroup();
   const tablet = await openTablet(clinician, { path: `/patients/${patient.id}/account` });
 
   await tablet.getByRole('button', { name: 'Edit details' }).click();
   await tablet.getByRole('textbox', { name: 'Date of birth' }).fill('3rd Feb 1949');
+  await patient.strictApi.patch('/users/current', { phone: '07700 900456' });
   await tablet.getByRole('button', { name: 'Save details' }).click();
 
   await expect(getVisibleText(tablet, /Born 3 February 1949/)).toBeVisible();
+  await expect(getVisibleText(tablet, '07700 900456')).toBeVisible();
 });
 
 test('patient search accepts a date of birth as typed', async ({ openTablet, server }) => {

@@ -1,9 +1,6 @@
-import { Linking } from 'react-native';
-
-import { buildPhoneUrl } from '../domain/people';
 import { useUser } from '../hooks/use-user';
 import { t } from '../i18n';
-import { Button } from './button';
+import { DialButton } from './dial-button';
 import { Stack } from './layout';
 import { Text } from './text';
 
@@ -15,12 +12,9 @@ export function CareTeamContact() {
     .filter((team) => team.phone)
     .map(({ id, monitoringHours, name, phone }) => (
       <Stack key={id} gap="sm">
-        <Button
-          icon="phone"
+        <DialButton
           label={teams.length > 1 ? t('common.callTeam', { name }) : t('common.callCareTeam')}
-          variant="secondary"
-          // A tablet without a dialler rejects the URL; the number is shown below.
-          onPress={() => Linking.openURL(buildPhoneUrl(phone)).catch(() => {})}
+          phone={phone}
         />
         <Stack>
           <Text selectable align="center" variant="label">

@@ -5,13 +5,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DialogRegistryContext } from '../hooks/use-dialog-registry';
 import { ScrollViewRefContext } from '../hooks/use-field-focus';
+import { useLayout } from '../hooks/use-layout';
 import { useServices } from '../hooks/use-runtime';
 import { colors, radii, shadows, sizes, spacing } from '../theme';
-import { Row } from './layout';
+import { Stack } from './layout';
 import { Text } from './text';
 
 function DialogSurface({ actions, children, id, onDismiss, title, width = sizes.narrowWidth }) {
   const { keyboard } = useServices();
+  const { fontScale, hasLargeText } = useLayout();
   const insets = useSafeAreaInsets();
   const { dialogIds } = useContext(DialogRegistryContext);
   const isCovered = dialogIds.slice(0, -1).includes(id);
@@ -55,7 +57,7 @@ function DialogSurface({ actions, children, id, onDismiss, title, width = sizes.
           aria-label={title}
           inert={isCovered}
           role="dialog"
-          style={[styles.surface, { maxWidth: width }]}
+          style={[styles.surface, { maxWidth: width * fontScale }]}
           tabIndex={-1}
           onAccessibilityEscape={onDismiss}
           onKeyUp={(event) => event.key === 'Escape' && onDismiss()}
@@ -72,9 +74,9 @@ function DialogSurface({ actions, children, id, onDismiss, title, width = sizes.
             </Text>
             <ScrollViewRefContext value={scrollViewRef}>{children}</ScrollViewRefContext>
           </keyboard.ResizableScrollView>
-          <Row wrap gap="sm" justify="flex-end" style={styles.actions}>
+          <Stack gap="sm" style={[styles.actions, !hasLargeText && styles.actionRow]}>
             {actions}
-          </Row>
+          </Stack>
         </View>
       </View>
     </keyboard.AvoidingView>
@@ -96,6 +98,7 @@ export function Dialog(props) {
 }
 
 const styles = StyleSheet.create({
+  actionRow: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   actions: { paddingBottom: spacing.lg, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
   backdrop: { backgroundColor: colors.backdrop, flex: 1 },
   content: { gap: spacing.lg, paddingBottom: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.xl },

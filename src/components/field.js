@@ -1,7 +1,9 @@
 import { createContext } from 'react';
 
 import { useAnnouncement } from '../hooks/use-announcement';
+import { useLayout } from '../hooks/use-layout';
 import { t } from '../i18n';
+import { typography } from '../theme';
 import { Icon } from './icon';
 import { Row, Stack } from './layout';
 import { Text } from './text';
@@ -10,11 +12,15 @@ import { Text } from './text';
 export const ImplicitSubmitContext = createContext(undefined);
 
 export function FieldError({ message }) {
+  const { fontScale } = useLayout();
+
   useAnnouncement(message);
 
   return message ? (
     <Row align="flex-start" aria-live="assertive" gap="xs" role="alert">
-      <Icon color="error" name="alert-circle" size={20} />
+      <Stack justify="center" style={{ height: typography.label.lineHeight * Math.min(fontScale, 2) }}>
+        <Icon color="error" name="alert-circle" size={20} />
+      </Stack>
       <Text color="error" variant="label">
         {message}
       </Text>

@@ -1,9 +1,11 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useContext } from 'react';
 import { useFormState } from 'react-hook-form';
 import { Platform, StyleSheet } from 'react-native';
 
 import { describeError, isRetryable } from '../errors/request-error';
 import { useFeedback } from '../hooks/use-feedback';
+import { ScrollViewRefContext } from '../hooks/use-field-focus';
 import { useLayout } from '../hooks/use-layout';
 import { useUnloadWarning } from '../hooks/use-unload-warning';
 import { t } from '../i18n';
@@ -101,6 +103,17 @@ export function FormScreen({
   );
 }
 
+// It follows the fields, which can fill the dialog.
+function DialogFormError({ form }) {
+  const scrollViewRef = useContext(ScrollViewRefContext);
+
+  return (
+    <Stack onLayout={() => scrollViewRef.current?.scrollToEnd({ animated: false })}>
+      <FormError form={form} />
+    </Stack>
+  );
+}
+
 /** A short form in a `Dialog`. Close it from the form's `onSuccess`. */
 export function FormDialog({ children, form, isDestructive = false, onClose, submitLabel, ...dialogProps }) {
   const { isDirty } = useFormState({ control: form.control });
@@ -124,7 +137,7 @@ export function FormDialog({ children, form, isDestructive = false, onClose, sub
   return (
     <Dialog actions={actions} onDismiss={dismiss} {...dialogProps}>
       <ImplicitSubmitContext value={getImplicitSubmit(form)}>{children}</ImplicitSubmitContext>
-      <FormError form={form} />
+      {form.submitError ? <DialogFormError form={form} /> : null}
     </Dialog>
   );
 }

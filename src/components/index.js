@@ -5,6 +5,8 @@ export { CareTeamContact } from './care-team-contact';
 export { Badge, Chip } from './chip';
 export { ChoiceField, OptionRow } from './choice-field';
 export { DateTimeField, TypedDateField } from './date-fields';
+export { Detail } from './detail';
+export { DialButton } from './dial-button';
 export { Dialog } from './dialog';
 export { Field, FieldError } from './field';
 export { FormDialog, FormError, FormScreen, SubmitButton } from './form';

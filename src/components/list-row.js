@@ -10,11 +10,13 @@ import { Touchable } from './touchable';
 
 /**
  * A row of a `CardList` or `VirtualList`. With `onPress` the row is one button with a chevron, so `trailing` and
- * `children` (shown under the subtitle) must then hold no control.
+ * `children` (shown under the subtitle) must then hold no control. `trailing` moves under the text when space is short,
+ * or with `hasSmallTrailing` only for large text.
  */
 export function ListRow({
   accessibilityLabel,
   children,
+  hasSmallTrailing = false,
   icon,
   leading,
   onPress,
@@ -26,6 +28,7 @@ export function ListRow({
   trailing,
 }) {
   const { hasLargeText, isCramped } = useLayout();
+  const isStacked = hasSmallTrailing ? hasLargeText : isCramped;
   const content = (
     <>
       {leading ?? (icon && !hasLargeText ? <IconCircle icon={icon} tone={tone} /> : null)}
@@ -35,9 +38,9 @@ export function ListRow({
         </Text>
         {subtitle ? <Text variant="detail">{subtitle}</Text> : null}
         {children}
-        {isCramped && trailing ? <Row style={styles.stackedTrailing}>{trailing}</Row> : null}
+        {isStacked && trailing ? <Row style={styles.stackedTrailing}>{trailing}</Row> : null}
       </Stack>
-      {isCramped ? null : trailing}
+      {isStacked ? null : trailing}
       {onPress && !hasLargeText ? <Icon color="outline" name="chevron-right" /> : null}
     </>
   );

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScrollViewRefContext } from '../hooks/use-field-focus';
@@ -11,6 +11,9 @@ import { ClinicianHeader, PatientHeader } from './screen-header';
 
 // The space below the caret for the rest of its field and one line of error text.
 const CARET_CLEARANCE = 56;
+
+// With large text, a footer with an error can be taller than a small phone.
+const MAX_FOOTER_HEIGHT_RATIO = 0.6;
 
 /** Scrolling content with the gutter, a gap between its children and pull to refresh. */
 export function ScrollBody({ canRefresh = true, children, ref, ScrollComponent = ScrollView, style, ...props }) {
@@ -46,6 +49,7 @@ export function Screen({ bodyProps, children, footer, header, isPlain = false, i
   const { keyboard } = useServices();
   const { gutter, isClinician } = useLayout();
   const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
   const [footerHeight, setFooterHeight] = useState(0);
   const Header = isClinician ? ClinicianHeader : PatientHeader;
   const hasTabBar = headerProps.isTab && !isClinician;
@@ -77,9 +81,18 @@ export function Screen({ bodyProps, children, footer, header, isPlain = false, i
           style={styles.footer}
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
         >
-          <View style={[styles.footerContent, { paddingHorizontal: gutter }, !isClinician && styles.centered]}>
+          <ScrollView
+            bounces={false}
+            contentContainerStyle={[
+              styles.footerContent,
+              { paddingHorizontal: gutter },
+              !isClinician && styles.centered,
+            ]}
+            keyboardShouldPersistTaps="always"
+            style={{ maxHeight: windowHeight * MAX_FOOTER_HEIGHT_RATIO }}
+          >
             {footer}
-          </View>
+          </ScrollView>
         </keyboard.StickyView>
       ) : null}
       {hasTabBar ? null : (

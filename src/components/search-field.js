@@ -1,15 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 
 import { TEXT_LIMITS } from '../domain/limits';
+import { useLayout } from '../hooks/use-layout';
 import { t } from '../i18n';
 import { spacing } from '../theme';
 import { IconButton } from './button';
 import { Icon } from './icon';
 import { TextInput } from './text-field';
 
+const WIDTH = 370;
+
 export function SearchField({ label, onChangeText, style, value, ...props }) {
+  const { fontScale } = useLayout();
+
   return (
-    <View style={[styles.field, style]}>
+    <View style={[styles.field, { width: WIDTH * fontScale }, style]}>
       <TextInput
         autoCapitalize="none"
         autoCorrect={false}
@@ -35,6 +40,7 @@ export function SearchField({ label, onChangeText, style, value, ...props }) {
         }
         value={value}
         onChangeText={onChangeText}
+        // Enter must not submit a form around the search.
         onSubmitEditing={undefined}
         {...props}
       />
@@ -43,6 +49,6 @@ export function SearchField({ label, onChangeText, style, value, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  field: { maxWidth: '100%', width: 370 },
+  field: { maxWidth: '100%' },
   icon: { marginLeft: spacing.md, marginRight: -spacing.xs },
 });

@@ -1,10 +1,12 @@
+import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useLayout } from '../hooks/use-layout';
 import { colors, radii, shadows, sizes, spacing } from '../theme';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-function Tabs({ onChange, options, selectedStyle, style, textVariant, value }) {
+function Tabs({ onChange, onSelectedLayout, options, selectedStyle, style, textVariant, value }) {
   return options.map((option) => {
     const isSelected = option.value === value;
 
@@ -15,6 +17,7 @@ function Tabs({ onChange, options, selectedStyle, style, textVariant, value }) {
         hitSlop={spacing.xs}
         role="tab"
         style={[style, isSelected && selectedStyle]}
+        onLayout={({ nativeEvent }) => isSelected && onSelectedLayout?.(nativeEvent.layout)}
         onPress={() => onChange(option.value)}
       >
         <Text align="center" color={isSelected ? 'primary' : 'textSecondary'} variant={textVariant}>
@@ -39,15 +42,32 @@ export function SegmentedControl({ fitsContent = false, label, style, ...props }
   );
 }
 
-/** Underlined tabs for the sections of a clinician screen. */
+/** Underlined tabs for the sections of a clinician screen. They wrap, or scroll where a second row would not fit. */
 export function TabStrip({ label, ...props }) {
+  const { isPhoneWidth, isShort } = useLayout();
+  const scrollViewRef = useRef(null);
+  const isScrollable = isPhoneWidth || isShort;
+  const tabList = (
+    <View aria-label={label} role="tablist" style={[styles.tabs, !isScrollable && styles.wrappedTabs]}>
+      <Tabs
+        selectedStyle={styles.selectedTab}
+        style={styles.tab}
+        textVariant="strong"
+        onSelectedLayout={({ x }) => scrollViewRef.current?.scrollTo({ animated: false, x: x - sizes.touchTarget })}
+        {...props}
+      />
+    </View>
+  );
+
   return (
     <View style={styles.strip}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        <View aria-label={label} role="tablist" style={styles.tabs}>
-          <Tabs selectedStyle={styles.selectedTab} style={styles.tab} textVariant="strong" {...props} />
-        </View>
-      </ScrollView>
+      {isScrollable ? (
+        <ScrollView ref={scrollViewRef} horizontal>
+          {tabList}
+        </ScrollView>
+      ) : (
+        tabList
+      )}
     </View>
   );
 }
@@ -80,4 +100,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
   },
   tabs: { flexDirection: 'row', gap: spacing.sm },
+  wrappedTabs: { flexWrap: 'wrap', rowGap: 0 },
 });

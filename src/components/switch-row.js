@@ -7,6 +7,7 @@ import { ListRow } from './list-row';
 export function SwitchRow({ disabled, onValueChange, value, ...rowProps }) {
   return (
     <ListRow
+      hasSmallTrailing
       trailing={
         <Switch
           accessibilityLabel={rowProps.title}

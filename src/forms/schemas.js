@@ -79,6 +79,8 @@ export const typedDateSchema = v.pipe(
 /** The Date of a `DateTimeField`. */
 export const dateTimeSchema = v.date(t('common.form.dateTimeRequired'));
 
+export const currentPasswordSchema = v.pipe(v.string(), v.nonEmpty(t('auth.passwordRequired')));
+
 export const newPasswordSchema = v.pipe(
   v.string(),
   v.check(

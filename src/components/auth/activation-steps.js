@@ -42,7 +42,7 @@ export function PasswordStep({ form }) {
   return (
     <>
       <Text color="textSecondary">{t('activation.passwordIntro')}</Text>
-      <NewPasswordField form={form} />
+      <NewPasswordField autoFocus form={form} />
     </>
   );
 }

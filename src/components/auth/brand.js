@@ -7,13 +7,19 @@ import { colors, radii, sizes, spacing } from '../../theme';
 const TALL_WINDOW_HEIGHT = 700;
 const FEATURE_ICONS = { readings: 'heart-pulse', visits: 'video-outline', plans: 'clipboard-text-outline' };
 
+function AppName({ style }) {
+  return (
+    <Text color="onPrimary" headingLevel={1} style={style} variant="title">
+      {t('common.appName')}
+    </Text>
+  );
+}
+
 function BrandName({ logoSize }) {
   return (
     <>
       <Logo size={logoSize} />
-      <Text color="onPrimary" headingLevel={1} style={styles.name} variant="title">
-        {t('common.appName')}
-      </Text>
+      <AppName style={styles.name} />
       <Text color="onPrimarySecondary">{t('common.tagline')}</Text>
     </>
   );
@@ -23,11 +29,19 @@ function BrandName({ logoSize }) {
 export function BrandHeader() {
   const isTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
 
-  return (
-    <View style={[styles.header, isTall && styles.tallHeader]}>
+  // A short window has no room for more above the form's buttons.
+  return isTall ? (
+    <View style={[styles.header, styles.tallHeader]}>
       <Stack style={styles.column}>
-        <BrandName logoSize={isTall ? 56 : 40} />
+        <BrandName logoSize={56} />
       </Stack>
+    </View>
+  ) : (
+    <View style={styles.header}>
+      <Row gap="md" style={styles.column}>
+        <Logo size={36} />
+        <AppName />
+      </Row>
     </View>
   );
 }

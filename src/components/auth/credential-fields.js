@@ -1,7 +1,7 @@
 import { TextField } from '..';
 import { t } from '../../i18n';
 
-export function NewPasswordField({ form }) {
+export function NewPasswordField({ form, ...props }) {
   return (
     <TextField
       isPassword
@@ -12,6 +12,7 @@ export function NewPasswordField({ form }) {
       label={t('settings.password.new')}
       name="newPassword"
       onSubmitEditing={form.submit}
+      {...props}
     />
   );
 }

@@ -1,12 +1,13 @@
 import * as v from 'valibot';
 
 import { FormError, SubmitButton, TextField } from '..';
+import { currentPasswordSchema } from '../../forms/schemas';
 import { useAppForm } from '../../forms/use-app-form';
 import { useRuntime } from '../../hooks/use-runtime';
 import { t } from '../../i18n';
 import { useVerifyPasswordMutation } from '../../store/api/password-api';
 
-const schema = v.object({ password: v.pipe(v.string(), v.nonEmpty(t('auth.passwordRequired'))) });
+const schema = v.object({ password: currentPasswordSchema });
 
 export function PasswordUnlockForm({ autoFocus }) {
   const { appLock } = useRuntime();

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button, IconCircle, Notice, Row, Stack, Text } from '..';
 import { useAction } from '../../hooks/use-action';
 import { useIsForeground } from '../../hooks/use-is-foreground';
+import { useLayout } from '../../hooks/use-layout';
 import { useLockState } from '../../hooks/use-lock-state';
 import { useRuntime } from '../../hooks/use-runtime';
 import { t } from '../../i18n';
@@ -53,6 +54,7 @@ function describeDeviceButton(method, biometryType) {
 }
 
 export function UnlockPanel({ onOpenHelp }) {
+  const { hasLargeText } = useLayout();
   const lockState = useLockState();
   const method = getDeviceUnlockMethod(lockState);
   const { clearFailure, hasFailed, unlockWithDevice } = useDeviceUnlock(method);
@@ -67,7 +69,7 @@ export function UnlockPanel({ onOpenHelp }) {
   return (
     <BrandedScreen>
       <Row gap="md" style={styles.heading}>
-        <IconCircle icon="lock-outline" />
+        {hasLargeText ? null : <IconCircle icon="lock-outline" />}
         <Stack fill>
           <Text aria-live="polite" headingLevel={2} variant="heading">
             {t('settings.lock.title')}
@@ -87,7 +89,7 @@ export function UnlockPanel({ onOpenHelp }) {
       {usesPassword ? null : (
         <Button label={t('settings.lock.usePassword')} variant="secondary" onPress={choosePassword} />
       )}
-      <Row wrap justify="space-between">
+      <Row wrap justify="space-between" style={styles.links}>
         <Button icon="help-circle-outline" label={t('common.help')} variant="link" onPress={onOpenHelp} />
         <SignOutButton variant="link" />
       </Row>
@@ -95,4 +97,4 @@ export function UnlockPanel({ onOpenHelp }) {
   );
 }
 
-const styles = StyleSheet.create({ heading: { marginBottom: spacing.md } });
+const styles = StyleSheet.create({ heading: { marginBottom: spacing.md }, links: { columnGap: spacing.xl } });

@@ -1,16 +1,7 @@
-import { Stack, Text } from '..';
+import { Detail } from '..';
 import { formatFullDate } from '../../domain/dates';
 import { formatIdentifier } from '../../domain/people';
 import { t } from '../../i18n';
-
-export function Detail({ label, value }) {
-  return (
-    <Stack>
-      <Text variant="detail">{label}</Text>
-      <Text selectable>{value}</Text>
-    </Stack>
-  );
-}
 
 /** The details that a user cannot change themselves. */
 export function AccountDetails({ user: { dob, email, patientIdentifier, role, teams } }) {

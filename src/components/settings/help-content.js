@@ -1,8 +1,19 @@
 import { useState } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Button, Card, CardList, CareTeamContact, Icon, Notice, Row, SectionHeading, Stack, Text, Touchable } from '..';
-import { buildPhoneUrl } from '../../domain/people';
+import {
+  Card,
+  CardList,
+  CareTeamContact,
+  DialButton,
+  Icon,
+  Notice,
+  Row,
+  SectionHeading,
+  Stack,
+  Text,
+  Touchable,
+} from '..';
 import { useUser } from '../../hooks/use-user';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
@@ -14,15 +25,7 @@ function EmergencyNotice() {
     <Notice message={t('settings.help.urgentMessage')} title={t('settings.help.urgentTitle')}>
       <Row wrap gap="sm" style={styles.callButtons}>
         {Object.entries(EMERGENCY_NUMBERS).map(([key, phone]) => (
-          <Button
-            key={key}
-            isCompact
-            icon="phone"
-            label={t(`settings.help.${key}`)}
-            variant="secondary"
-            // A tablet without a dialler rejects the URL; the label shows the number.
-            onPress={() => Linking.openURL(buildPhoneUrl(phone)).catch(() => {})}
-          />
+          <DialButton key={key} isCompact label={t(`settings.help.${key}`)} phone={phone} />
         ))}
       </Row>
     </Notice>

@@ -50,7 +50,6 @@ export const common = {
     showPassword: 'Show password',
     hidePassword: 'Hide password',
     clearSearch: 'Clear search',
-    checkFields: 'Check the messages above',
     tooLong: 'Use {{limit}} characters or fewer',
     dateInvalid: 'Enter a date like 2/3/1949 or 2 March 1949',
     yearIncomplete: 'Enter all four digits of the year',

@@ -9,6 +9,8 @@ export const patients = {
   filters: { all: 'All', active: 'Active', invited: 'Invited', revoked: 'Revoked' },
   emptyTitle: 'No patients yet',
   emptyMessage: 'Invite a patient and they will appear here.',
+  notFoundTitle: 'This patient is not in your care teams',
+  notFoundMessage: 'They may have been transferred, or the address may be wrong.',
   noMatchTitle: 'No patient matches',
   noMatchMessage: 'Check the spelling, or search by full date of birth or NHS number.',
   noStatusMatchMessage: 'No patient has this status.',

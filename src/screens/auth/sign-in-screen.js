@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { Button, FormError, Notice, SubmitButton, TextField } from '../../components';
 import { BrandedScreen } from '../../components/auth/branded-screen';
 import { EmailField } from '../../components/auth/credential-fields';
-import { buildRequiredTextSchema } from '../../forms/schemas';
+import { buildRequiredTextSchema, currentPasswordSchema } from '../../forms/schemas';
 import { useAppForm } from '../../forms/use-app-form';
 import { useRuntime } from '../../hooks/use-runtime';
 import { t } from '../../i18n';
@@ -13,7 +13,7 @@ import { selectSession } from '../../store/session-slice';
 
 const schema = v.object({
   email: buildRequiredTextSchema(t('auth.emailRequired')),
-  password: v.pipe(v.string(), v.nonEmpty(t('auth.passwordRequired'))),
+  password: currentPasswordSchema,
 });
 
 export function SignInScreen({ navigation }) {

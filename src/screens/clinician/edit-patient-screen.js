@@ -18,7 +18,16 @@ function EditPatientForm({ navigation, patient }) {
       patientIdentifier: formatIdentifier(patient.patientIdentifier),
       phone: patient.phone ?? '',
     },
-    onSubmit: (values) => updatePatient({ ...values, patientId: patient.id }).unwrap(),
+    async onSubmit(values) {
+      // An untouched field is left out, because the patient or a colleague may have changed it meanwhile.
+      const changes = Object.entries(values).filter(
+        ([name]) => form.getValues(name) !== form.formState.defaultValues[name],
+      );
+
+      if (changes.length > 0) {
+        await updatePatient({ ...Object.fromEntries(changes), patientId: patient.id }).unwrap();
+      }
+    },
     onSuccess() {
       showToast(t('patients.detailsSaved'));
       navigation.goBack();

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Button, Card, CardList, ListRow, QueryState, Row, Screen, Stack, Text } from '../../components';
+import { Button, Card, CardList, Detail, ListRow, QueryState, Row, Screen, Stack, Text } from '../../components';
 import { UserAccessActions } from '../../components/patients/user-access-actions';
 import { UserStatusChip } from '../../components/patients/user-status-chip';
 import { PatientTeamsCard } from '../../components/team/patient-teams-card';
@@ -30,10 +30,7 @@ function DetailsCard({ onEdit, patient }) {
         <Button isCompact icon="pencil-outline" label={t('patients.editDetails')} variant="tonal" onPress={onEdit} />
       </Row>
       {Object.entries(values).map(([field, value]) => (
-        <Stack key={field}>
-          <Text variant="detail">{t(`patients.fields.${field}`)}</Text>
-          <Text selectable>{value}</Text>
-        </Stack>
+        <Detail key={field} label={t(`patients.fields.${field}`)} value={value} />
       ))}
     </Card>
   );

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   Avatar,
+  EmptyState,
   IconButton,
   Notice,
   PatientIdentity,
@@ -45,7 +46,16 @@ export function PatientDetailScreen({ navigation, route: { params } }) {
   if (!patient) {
     return (
       <Screen title={t('patients.patient')}>
-        <QueryState hasData={false} query={query} />
+        {query.error?.code === 'not_found' ? (
+          <EmptyState
+            icon="account-question-outline"
+            message={t('patients.notFoundMessage')}
+            title={t('patients.notFoundTitle')}
+            tone="neutral"
+          />
+        ) : (
+          <QueryState hasData={false} query={query} />
+        )}
       </Screen>
     );
   }

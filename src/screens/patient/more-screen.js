@@ -14,6 +14,7 @@ export function MoreScreen({ navigation }) {
 
   const renderRow = (route, icon, count) => (
     <ListRow
+      hasSmallTrailing
       icon={icon}
       subtitle={t(`navigation.descriptions.${route}`)}
       title={t(`navigation.${route}`)}
