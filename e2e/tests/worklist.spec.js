@@ -40,12 +40,10 @@ test('without a socket it says so, and a flag arrives within a minute', async ({
   await expect(tablet.getByRole('link', { name: 'Worklist, 1 waiting' })).toBeVisible();
 });
 
-test('back at the top of a long worklist, a new flag needs only the first page', async ({ openTablet, server }) => {
-  const group = await createBpGroup(server);
-
-  await insertReadingHistory(server, group.assignment, { count: 110, flag: 'high', intervalHours: 1 });
-
-  const tablet = await openTablet(group.clinician);
+test.describe('a worklist of two pages, scrolled to its end', () => {
+  const [FIRST_VALUE, LAST_VALUE] = ['121/71 mmHg', '140/78 mmHg'];
+  let group;
+  let tablet;
 
   async function scrollUntilVisible(distance, value) {
     await expect(async () => {
@@ -54,13 +52,31 @@ test('back at the top of a long worklist, a new flag needs only the first page',
     }).toPass({ intervals: [0] });
   }
 
-  await getVisibleText(tablet, '121/71 mmHg').hover();
-  await scrollUntilVisible(10_000, '140/78 mmHg');
-  await scrollUntilVisible(-10_000, '121/71 mmHg');
-  await stallRequests(tablet, /worklist.*cursor=/);
-  await saveBp(group, '172/95');
+  test.beforeEach(async ({ openTablet, server }) => {
+    group = await createBpGroup(server);
+    await insertReadingHistory(server, group.assignment, { count: 110, flag: 'high', intervalHours: 1 });
+    tablet = await openTablet(group.clinician);
+    await getVisibleText(tablet, FIRST_VALUE).hover();
+    await scrollUntilVisible(10_000, LAST_VALUE);
+  });
 
-  await expect(getVisibleText(tablet, '172/95 mmHg')).toBeVisible();
+  test('needs only its first page to show a new flag once it is back at the top', async () => {
+    await scrollUntilVisible(-10_000, FIRST_VALUE);
+    await stallRequests(tablet, /worklist.*cursor=/);
+    await saveBp(group, '172/95');
+
+    await expect(getVisibleText(tablet, '172/95 mmHg')).toBeVisible();
+  });
+
+  test('keeps its scroll position while a flag is reviewed', async () => {
+    await tablet.getByRole('button', { name: `Review: Margaret Hughes, ${LAST_VALUE}` }).click();
+    await tablet.getByRole('button', { name: /^Mark as reviewed: 121\/71/ }).click();
+    await tablet.getByRole('dialog').getByRole('button', { name: 'Mark as reviewed' }).click();
+    await getVisibleText(tablet, 'Needs review (109)').waitFor();
+    await tablet.getByRole('button', { name: 'Back' }).click();
+
+    await expect(getVisibleText(tablet, LAST_VALUE)).toBeInViewport();
+  });
 });
 
 test('an old flag that syncs late can be reviewed, whatever has changed since', async ({ openTablet, server }) => {

@@ -10,6 +10,17 @@ import { LoadingState, QueryState, RefreshErrorNotice } from './states';
 
 const getItemId = (item) => item.id;
 
+// On the web a covered screen measures 0 high, which would corrupt the row offsets and so lose the scroll position.
+function Cell({ children, onFocusCapture, onLayout, style }) {
+  const handleLayout = (event) => event.nativeEvent.layout.height > 0 && onLayout?.(event);
+
+  return (
+    <View style={style} onFocusCapture={onFocusCapture} onLayout={handleLayout}>
+      {children}
+    </View>
+  );
+}
+
 function CardSegment({ children, isFirst, isLast }) {
   return (
     <View style={[styles.segment, isFirst && styles.firstSegment, isLast && styles.lastSegment]}>
@@ -63,6 +74,7 @@ export function VirtualList({
 
   return (
     <FlatList
+      CellRendererComponent={Cell}
       contentContainerStyle={[styles.content, padding]}
       data={items}
       initialNumToRender={12}

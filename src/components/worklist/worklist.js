@@ -39,20 +39,20 @@ function ItemList({ kind, query, ...props }) {
   const [isAtTop, setIsAtTop] = useState(true);
   const hasLaterPages = query.currentData?.pages.length > 1;
 
+  function handleScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
+    // On the web a scroll's last event can arrive after the screen is covered, with height and offset 0.
+    if (layoutMeasurement.height > 0) {
+      setIsAtTop(contentOffset.y < TOP_OFFSET_LIMIT);
+    }
+  }
+
   useEffect(() => {
     if (isAtTop && hasLaterPages) {
       dispatch(dropLaterWorklistPages({ kind }));
     }
   }, [dispatch, hasLaterPages, isAtTop, kind]);
 
-  return (
-    <PagedList
-      query={query}
-      renderItem={renderItem}
-      onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y < TOP_OFFSET_LIMIT)}
-      {...props}
-    />
-  );
+  return <PagedList query={query} renderItem={renderItem} onScroll={handleScroll} {...props} />;
 }
 
 export function Worklist() {
