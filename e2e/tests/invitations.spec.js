@@ -1,6 +1,11 @@
 import { activateAccount, enterInvitation, enterNewPassword, submitPatientInvitation } from '../support/activation.js';
 import { expect, getVisibleText, signIn, test } from '../support/fixtures.js';
 
+/** The server handles the next matching request, but the page receives no response. */
+function loseNextResponse(page, urlPattern) {
+  return page.route(urlPattern, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+}
+
 test('acceptance check 1: valid invite, activation opens Home with empty states', async ({ openPhone, server }) => {
   const { invitation } = await server.invitePatient((await server.createCareGroup()).clinician);
   const phone = await openPhone();
@@ -36,6 +41,36 @@ test('activation refuses a password without a digit', async ({ openPhone, server
   await enterNewPassword(phone, 'abcdefghijkl');
 
   await expect(phone.getByRole('alert')).toContainText('Use at least 10 characters, including a number');
+});
+
+test('an activation retried after a lost response leads to Sign in', async ({ openPhone, server }) => {
+  const { invitation } = await server.invitePatient((await server.createCareGroup()).clinician);
+  const phone = await openPhone();
+
+  await enterInvitation(phone, invitation);
+  await enterNewPassword(phone, 'marigold77');
+  await phone.getByRole('checkbox').click();
+  await loseNextResponse(phone, /auth\/activate$/);
+  await phone.getByRole('button', { name: 'Finish setting up' }).click();
+  await phone.getByRole('button', { name: 'Retry' }).click();
+
+  await expect(phone.getByRole('alert')).toContainText('Sign in with your email address and new password');
+});
+
+test("a new team's first invitation is shown when retried after a lost response", async ({ openTablet, server }) => {
+  const tablet = await openTablet(await server.createClinician(await server.createTeam()));
+
+  await tablet.getByRole('button', { name: 'Invite patient' }).click();
+  await loseNextResponse(tablet, /v1\/patients$/);
+  await submitPatientInvitation(tablet, {
+    dob: '2/3/1949',
+    email: server.generateEmail(),
+    name: 'Ann Lee',
+    patientIdentifier: server.generateIdentifier(),
+  });
+  await tablet.getByRole('button', { name: 'Retry' }).click();
+
+  await expect(tablet.getByRole('dialog')).toHaveAccessibleName('Invitation for Ann Lee');
 });
 
 test('a wrong NHS number is reported beside its field and the form keeps its input', async ({ openTablet, server }) => {

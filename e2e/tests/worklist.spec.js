@@ -4,6 +4,7 @@ import { markReadingInError, updateAssignment } from '../../server/test/support/
 import { assignQuestionnaire, submitAnswers } from '../../server/test/support/questionnaires.js';
 import { stallRequests } from '../support/capture.js';
 import { expect, getVisibleText, test } from '../support/fixtures.js';
+import { activateButton, pressTabUntilFocused } from '../support/keyboard.js';
 import { insertReadingHistory } from '../support/monitoring.js';
 import { createBpGroup, refuseSockets, saveBp } from '../support/readings-review.js';
 
@@ -127,25 +128,13 @@ test('a flag is reviewed by keyboard alone, and a failed save keeps the note', a
   const tablet = await openTablet(group.clinician);
   const dialog = tablet.getByRole('dialog');
 
-  async function pressTabUntilFocused(locator) {
-    await locator.waitFor();
-    while (!(await locator.evaluate((element) => element === document.activeElement))) {
-      await tablet.keyboard.press('Tab');
-    }
-  }
-
-  async function activate(scope, name) {
-    await pressTabUntilFocused(scope.getByRole('button', { name }));
-    await tablet.keyboard.press('Enter');
-  }
-
-  await activate(tablet, /^Review: /);
-  await activate(tablet, /^Mark as reviewed: /);
+  await activateButton(tablet, /^Review: /);
+  await activateButton(tablet, /^Mark as reviewed: /);
   await pressTabUntilFocused(dialog.getByRole('textbox'));
   await tablet.keyboard.type('Phoned');
   await tablet.route(/reading-reviews/, (route) => route.abort(), { times: 1 });
-  await activate(dialog, 'Mark as reviewed');
-  await activate(dialog, 'Retry');
+  await activateButton(dialog, 'Mark as reviewed');
+  await activateButton(dialog, 'Retry');
 
   await expect(getVisibleText(tablet, 'Review note (team only): Phoned')).toBeVisible();
 });

@@ -21,9 +21,15 @@ export function useFieldFocus(field) {
         const scrollView = scrollViewRef?.current;
 
         if (container && scrollView) {
-          const offset = container.getBoundingClientRect().top - scrollView.getBoundingClientRect().top;
+          const fieldBounds = container.getBoundingClientRect();
+          const viewBounds = scrollView.getBoundingClientRect();
+          // The error is below the control, so a field taller than the view shows its end.
+          const offset = Math.max(
+            fieldBounds.top - spacing.lg - viewBounds.top,
+            fieldBounds.bottom + spacing.lg - viewBounds.bottom,
+          );
 
-          scrollView.scrollTo({ animated: false, y: Math.max(scrollView.scrollTop + offset - spacing.lg, 0) });
+          scrollView.scrollTo({ animated: false, y: Math.max(scrollView.scrollTop + offset, 0) });
           container.focus({ preventScroll: true });
         }
       },

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { Linking, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { formatFullDate } from '../../domain/dates';
-import { buildPhoneUrl, formatIdentifier, getFirstName } from '../../domain/people';
+import { formatIdentifier, getFirstName } from '../../domain/people';
 import { t } from '../../i18n';
 import { radii } from '../../theme';
-import { Button } from '../button';
+import { DialButton } from '../dial-button';
 import { Stack } from '../layout';
 import { CallStage } from './call-stage';
 import { EndVisitDialog } from './end-visit-dialog';
@@ -23,15 +23,7 @@ function describeFailure({ patient, patientPhone: phone }) {
     return { message: t('call.stage.failedWithoutPhone') };
   }
   return {
-    contact: (
-      <Button
-        icon="phone"
-        label={t('call.stage.phonePatient', { phone })}
-        variant="secondary"
-        // A tablet without a dialler rejects the URL; the label shows the number.
-        onPress={() => Linking.openURL(buildPhoneUrl(phone)).catch(() => {})}
-      />
-    ),
+    contact: <DialButton label={t('call.stage.phonePatient', { phone })} phone={phone} />,
     message: t('call.stage.failedForClinician', { name: getFirstName(patient.displayName) }),
   };
 }
