@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { selectConnection } from '../../src/store/connection-slice';
+import { selectIsQueueLoaded } from '../../src/store/queue-slice';
 import { createFakePhone } from './fake-phone';
 import { setUpFakeServer } from './set-up-fake-server';
 import { installFakeTimers, waitUntil } from './timing';
@@ -36,4 +37,9 @@ export function enqueueReading(phone, value1, itemFields) {
   const path = `/patients/${phone.getSession().user.id}/readings`;
 
   return phone.runtime.queue.enqueue({ kind: 'reading', request: { body, method: 'POST', path }, ...itemFields });
+}
+
+export async function restartApp(phone) {
+  await phone.launch();
+  await waitUntil(() => phone.select(selectIsQueueLoaded));
 }

@@ -39,7 +39,7 @@ export async function runStatement(databaseUrl, text, values) {
 }
 
 /** Runs a statement in the maintenance database of the same PostgreSQL server. */
-export function runMaintenanceStatement(databaseUrl, text, values) {
+function runMaintenanceStatement(databaseUrl, text, values) {
   return runStatement(replaceDatabaseName(databaseUrl, 'postgres'), text, values);
 }
 

@@ -55,15 +55,13 @@ const SERVER_ENTRIES = {
   ),
 };
 
-export class ConfigError extends Error {}
-
 function parseEnvironment(entries, environment) {
   const nonEmptyValues = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''));
   const result = v.safeParse(v.object(entries, 'is required'), nonEmptyValues, { abortPipeEarly: true });
 
   if (!result.success) {
     const problems = result.issues.map((issue) => `${issue.path[0].key} ${issue.message}`);
-    throw new ConfigError(`Invalid configuration: ${problems.join('; ')}`);
+    throw new Error(`Invalid configuration: ${problems.join('; ')}`);
   }
   return result.output;
 }

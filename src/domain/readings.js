@@ -18,7 +18,7 @@ export function getMeasureIcon(type) {
 }
 
 /** "72.0" for a built-in measure with one decimal. A custom measure has no fixed precision, so it is not padded. */
-export function formatMeasureValue(value, { decimalPlaces, type }) {
+function formatMeasureValue(value, { decimalPlaces, type }) {
   return type === 'custom' ? String(value) : value.toFixed(decimalPlaces);
 }
 

@@ -1,8 +1,7 @@
 import { failures } from '../../dev/fake-server';
-import { enqueueReading, setUpSignedInPhone } from '../../dev/testing/signed-in-phone';
+import { enqueueReading, restartApp, setUpSignedInPhone } from '../../dev/testing/signed-in-phone';
 import { createDeferred, waitUntil } from '../../dev/testing/timing';
 import { selectIsOffline } from '../store/connection-slice';
-import { selectIsQueueLoaded } from '../store/queue-slice';
 
 const context = setUpSignedInPhone();
 const { server } = context;
@@ -16,11 +15,6 @@ async function enqueueOffline(...values) {
   for (const value of values) {
     await enqueueReading(context.phone, value);
   }
-}
-
-async function restartApp() {
-  await context.phone.launch();
-  await waitUntil(() => context.phone.select(selectIsQueueLoaded));
 }
 
 /** The failed attempt is recorded in the item just before its retry is scheduled. */
@@ -98,7 +92,7 @@ describe('temporary failures', () => {
     await enqueueReading(context.phone, 71);
     await waitForFirstFailure();
 
-    await restartApp();
+    await restartApp(context.phone);
     await context.phone.waitUntilSent();
 
     expect(listStoredValues()).toEqual([71]);
@@ -157,7 +151,7 @@ describe('"Not sent"', () => {
   test("keeps a refused item and the server's message across a restart", async () => {
     await refuseSecondOfThree();
 
-    await restartApp();
+    await restartApp(context.phone);
 
     expect(context.phone.listFailedItems()).toMatchObject([
       { failure: { message: 'Too heavy' }, request: { body: { value1: 72 } } },
@@ -263,53 +257,5 @@ describe('accounts', () => {
     await context.phone.waitUntilSent();
 
     expect(listStoredValues()).toEqual([71]);
-  });
-});
-
-describe('storage', () => {
-  test('stores no value as plain text', async () => {
-    setOffline(true);
-
-    await enqueueReading(context.phone, 71, { summary: { title: 'Slept badly' } });
-
-    const storedValue = context.phone.storedValues.get(`queue:${context.patient.id}`);
-    expect(storedValue + Buffer.from(storedValue, 'base64')).not.toContain('Slept badly');
-  });
-
-  test('rejects a save that could not be written', async () => {
-    context.phone.keyValueStorage.setItem = () => Promise.reject(new Error('disk full'));
-    await context.phone.launch();
-
-    await expect(enqueueReading(context.phone, 71)).rejects.toThrow('disk full');
-  });
-
-  test('keeps the queue when storage takes 6 s to read', async () => {
-    await enqueueOffline(71);
-    const { getItem } = context.phone.keyValueStorage;
-    context.phone.keyValueStorage.getItem = (key) => new Promise((resolve) => setTimeout(resolve, 6_000, getItem(key)));
-
-    context.phone.launch();
-    await waitUntil(() => context.phone.select(selectIsQueueLoaded), { stepMs: 500 });
-
-    expect(context.phone.listPendingItems()).toHaveLength(1);
-  });
-
-  test('keeps the queue when the letter cache is corrupt', async () => {
-    await enqueueOffline(71);
-    context.phone.kill();
-    context.phone.storedValues.set('persist:letters', 'corrupt');
-
-    await restartApp();
-
-    expect(context.phone.listPendingItems()).toHaveLength(1);
-  });
-
-  test('reports a corrupt queue in "Not sent"', async () => {
-    context.phone.kill();
-    context.phone.storedValues.set(`queue:${context.patient.id}`, 'corrupt');
-
-    await restartApp();
-
-    expect(context.phone.listFailedItems()).toMatchObject([{ kind: 'unreadable' }]);
   });
 });

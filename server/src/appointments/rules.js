@@ -8,7 +8,7 @@ export const MISSED_GRACE_MIN = 30;
 const MAX_BOOKING_LEAD_MS = 5 * 365 * DAY_MS;
 const OPEN_STATUSES = ['booked', 'confirmed', 'reschedule_requested'];
 
-export function isAppointmentOpen({ status }) {
+function isAppointmentOpen({ status }) {
   return OPEN_STATUSES.includes(status);
 }
 

@@ -87,7 +87,6 @@ export const {
   useCompleteAppointmentMutation,
   useConfirmAppointmentMutation,
   useCreateAppointmentMutation,
-  useDeclineRescheduleMutation,
   useGetAppointmentQuery,
   useLazyListBusyPeriodsQuery,
   useListAppointmentsInfiniteQuery,
