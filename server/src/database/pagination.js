@@ -52,11 +52,11 @@ export async function queryPageJson(database, { itemColumns, keyColumns, rows, t
   const { itemsJson, lastKey } = await database.queryRow(sql`
     WITH page AS (${rows})
     SELECT
-      (SELECT coalesce(json_agg(item), '[]')::text
+      (SELECT coalesce(string_agg(row_to_json(item)::text, ','), '')
         FROM (SELECT ${itemColumns} FROM page AS ${tableAlias} LIMIT ${limit}) AS item) AS items_json,
       (SELECT json_build_array(${join(keyColumns)})
         FROM (SELECT * FROM page OFFSET ${limit - 1} LIMIT 1) AS ${tableAlias}
         WHERE (SELECT count(*) FROM page) > ${limit}) AS last_key`);
 
-  return `{"items":${itemsJson},"nextCursor":${JSON.stringify(lastKey && encodeCursor(lastKey))}}`;
+  return `{"items":[${itemsJson}],"nextCursor":${JSON.stringify(lastKey && encodeCursor(lastKey))}}`;
 }
