@@ -3,7 +3,7 @@ import { createGroupWithLetter } from '../../server/test/support/letters.js';
 import { captureScreen, failRequests, stallRequests, test } from '../support/capture.js';
 import { callFake, getVisibleText } from '../support/fixtures.js';
 import { chooseFile, fillLetter, getLetterFormPath, getLettersTabPath, openLetters } from '../support/letters.js';
-import { getButton } from '../support/monitoring.js';
+import { getButton } from '../support/locators.js';
 
 const LIST_PATTERN = /\/letters\?/;
 const PDF_RENDER_DELAY_MS = 2_500;

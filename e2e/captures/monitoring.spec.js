@@ -10,9 +10,9 @@ import { assignPlan } from '../../server/test/support/recovery.js';
 import { createGoal } from '../../server/test/support/self-management.js';
 import { captureScreen, failRequests, stallRequests, test } from '../support/capture.js';
 import { callFake } from '../support/fixtures.js';
+import { getButton } from '../support/locators.js';
 import {
   fillReading,
-  getButton,
   openMeasure,
   refuseReadings,
   saveDueReading,

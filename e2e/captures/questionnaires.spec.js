@@ -1,7 +1,8 @@
 import { assignQuestionnaire, buildQuestion } from '../../server/test/support/questionnaires.js';
 import { captureScreen, failRequests, stallRequests, test } from '../support/capture.js';
 import { callFake, getVisibleText } from '../support/fixtures.js';
-import { clickButton, openQuestionnaires } from '../support/questionnaires.js';
+import { clickButton } from '../support/locators.js';
+import { openQuestionnaires } from '../support/questionnaires.js';
 
 const ASSIGNMENTS_URL = /questionnaire-assignments/;
 const LIBRARY_URL = /\/v1\/questionnaires/;

@@ -1,7 +1,7 @@
 import { assignPlan, buildMilestones, tickMilestone } from '../../server/test/support/recovery.js';
 import { captureScreen, failRequests, test } from '../support/capture.js';
 import { callFake, getVisibleText } from '../support/fixtures.js';
-import { clickButton } from '../support/questionnaires.js';
+import { clickButton } from '../support/locators.js';
 
 const capture = (page, name) => captureScreen(page, `recovery/${name}`);
 

@@ -1,7 +1,8 @@
 import { createAssignedResource, createGoal, putDiaryEntry } from '../../server/test/support/self-management.js';
 import { captureScreen, failRequests, stallRequests, test } from '../support/capture.js';
 import { callFake, getVisibleText } from '../support/fixtures.js';
-import { choosePdf, getButton, getField, openSelfManagement, routeVideo } from '../support/self-management.js';
+import { getButton, getField } from '../support/locators.js';
+import { choosePdf, openSelfManagement, routeVideo } from '../support/self-management.js';
 
 const LIST_PATTERN = /\/(resources|goals|diary-entries)(\?|$)/;
 const PDF_DRAW_DELAY_MS = 4_000;

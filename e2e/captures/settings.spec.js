@@ -1,7 +1,7 @@
 import { captureScreen, test } from '../support/capture.js';
 import { callFake, signIn } from '../support/fixtures.js';
-import { getButton } from '../support/monitoring.js';
-import { enrolBiometrics, getField, leaveAndReturn, MINUTE_MS, openSettings } from '../support/settings.js';
+import { getButton, getField } from '../support/locators.js';
+import { enrolBiometrics, leaveAndReturn, MINUTE_MS, openSettings } from '../support/settings.js';
 
 const LONG_DETAILS = {
   displayName: 'Wilhelmina Featherstonehaugh-Cholmondeley',

@@ -1,5 +1,5 @@
 import { createSamplePdf } from '../../server/dev/sample-pdf.js';
-import { getButton } from './monitoring.js';
+import { getButton } from './locators.js';
 
 export const getLettersTabPath = (patient) => `/patients/${patient.id}?tab=letters`;
 export const getLetterFormPath = (patient) => `/patients/${patient.id}/letters/new`;

@@ -1,11 +1,10 @@
 import { sql } from '../../server/src/database/sql.js';
 import { callFake, expect, getVisibleText } from './fixtures.js';
+import { getButton } from './locators.js';
 
 export const READINGS_URL_PATTERN = /\/readings$/;
 export const OUT_OF_RANGE_NOTICE =
   'This reading is outside the range your team set. If you feel unwell, contact your healthcare provider or emergency services.';
-
-export const getButton = (page, name) => page.getByRole('button', { exact: typeof name === 'string', name });
 
 export async function openMeasure(phone, label) {
   await phone.getByRole('tab', { name: 'Monitoring' }).click();

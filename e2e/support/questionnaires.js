@@ -1,6 +1,4 @@
-export function clickButton(scope, name) {
-  return scope.getByRole('button', { exact: true, name }).click();
-}
+import { clickButton } from './locators.js';
 
 export async function openQuestionnaires(phone) {
   await phone.getByRole('tab', { name: 'More' }).click();

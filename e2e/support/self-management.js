@@ -1,4 +1,5 @@
 import { sql } from '../../server/src/database/sql.js';
+import { getButton } from './locators.js';
 
 export const VIDEO_URL = 'https://example.org/videos/knee-exercises.mp4';
 
@@ -22,9 +23,6 @@ export function routeVideo(page, { isAvailable }) {
     isAvailable ? route.fulfill({ body: buildMediaFile(), contentType: 'audio/wav' }) : route.abort(),
   );
 }
-
-export const getButton = (page, name) => page.getByRole('button', { name });
-export const getField = (page, name) => page.getByRole('textbox', { name });
 
 /** From any patient tab. `section` is Guides, Goals or Diary. */
 export async function openSelfManagement(phone, section) {

@@ -1,10 +1,9 @@
 import { callFake } from './fixtures.js';
-import { getButton } from './monitoring.js';
+import { getButton } from './locators.js';
 
 export const MINUTE_MS = 60_000;
 
 export const getLockHeading = (phone) => phone.getByRole('heading', { name: 'Nearwell is locked' });
-export const getField = (page, name) => page.getByRole('textbox', { exact: true, name });
 
 export async function openSettings(phone) {
   await phone.getByRole('tab', { name: 'More' }).click();

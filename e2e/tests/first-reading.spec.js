@@ -1,6 +1,7 @@
 import { activateAccount, readInvitationEmail, submitPatientInvitation } from '../support/activation.js';
 import { expect, getVisibleText, test } from '../support/fixtures.js';
-import { getButton, OUT_OF_RANGE_NOTICE, saveDueReading } from '../support/monitoring.js';
+import { getButton } from '../support/locators.js';
+import { OUT_OF_RANGE_NOTICE, saveDueReading } from '../support/monitoring.js';
 
 test("a newly invited patient's high reading appears on the clinician's open screen", async ({
   openPhone,

@@ -15,7 +15,7 @@ import {
   getLettersTabPath,
   openLetters,
 } from '../support/letters.js';
-import { getButton } from '../support/monitoring.js';
+import { getButton } from '../support/locators.js';
 import { leaveApp, MINUTE_MS } from '../support/settings.js';
 
 const { body: BODY, title: TITLE } = buildLetter();

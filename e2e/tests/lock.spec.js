@@ -1,11 +1,10 @@
 import { createBookedPatient } from '../../server/test/support/appointments.js';
 import { createMonitoredPatient } from '../../server/test/support/monitoring.js';
 import { callFake, expect, getVisibleText, signIn, test } from '../support/fixtures.js';
-import { getButton } from '../support/monitoring.js';
+import { getButton, getField } from '../support/locators.js';
 import {
   confirmSignOut,
   enrolBiometrics,
-  getField,
   getLockHeading,
   leaveAndReturn,
   leaveApp,

@@ -7,9 +7,9 @@ import {
 } from '../../server/test/support/monitoring.js';
 import { failRequests } from '../support/capture.js';
 import { callFake, expect, getVisibleText, test } from '../support/fixtures.js';
+import { getButton } from '../support/locators.js';
 import {
   fillReading,
-  getButton,
   insertReadingHistory,
   openMeasure,
   OUT_OF_RANGE_NOTICE,

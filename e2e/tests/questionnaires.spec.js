@@ -1,6 +1,7 @@
 import { assignQuestionnaire, buildQuestion, getAssignment } from '../../server/test/support/questionnaires.js';
 import { callFake, expect, getVisibleText, test } from '../support/fixtures.js';
-import { chooseOption, clickButton, fillField, startQuestionnaire } from '../support/questionnaires.js';
+import { clickButton } from '../support/locators.js';
+import { chooseOption, fillField, startQuestionnaire } from '../support/questionnaires.js';
 
 const REQUIRED_MESSAGE = 'Answer this question before you submit';
 

@@ -8,9 +8,9 @@ import {
   updateAssignment,
 } from '../../server/test/support/monitoring.js';
 import { callFake, expect, getVisibleText, test } from '../support/fixtures.js';
+import { getButton } from '../support/locators.js';
 import { createBpGroup, saveBp } from '../support/readings-review.js';
 
-const getButton = (scope, name) => scope.getByRole('button', { name });
 const openRecord = (openTablet, { clinician, patient }, suffix = '') =>
   openTablet(clinician, { path: `/patients/${patient.id}${suffix}` });
 

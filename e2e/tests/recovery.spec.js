@@ -1,6 +1,7 @@
 import { assignPlan, buildMilestones, listPlans, tickMilestone } from '../../server/test/support/recovery.js';
 import { callFake, expect, getVisibleText, test } from '../support/fixtures.js';
-import { clickButton, fillField } from '../support/questionnaires.js';
+import { clickButton } from '../support/locators.js';
+import { fillField } from '../support/questionnaires.js';
 
 const getRecoveryTab = (phone) => phone.getByRole('tab', { name: 'Recovery' });
 const getMilestone = (phone, name) => phone.getByRole('checkbox', { exact: true, name });

@@ -1,10 +1,9 @@
 import { createSamplePdf, uploadSamplePdf } from '../../server/dev/sample-pdf.js';
 import { createAssignedResource, createGoal, listOwnItems } from '../../server/test/support/self-management.js';
 import { callFake, expect, getVisibleText, test } from '../support/fixtures.js';
+import { getButton, getField } from '../support/locators.js';
 import {
   choosePdf,
-  getButton,
-  getField,
   insertDiaryEntries,
   openSelfManagement,
   routeVideo,
@@ -49,7 +48,7 @@ test('a clinician fills an empty library and assigns it, and the patient opens e
   }
   await getButton(tablet, 'Assign 3 resources').click();
 
-  await getButton(phone, '3 new from your care team').click();
+  await getButton(phone, /3 new from your care team/).click();
   await getButton(phone, /^Swelling/).click();
   await expect(getVisibleText(phone, '<b>Rest</b> with your leg raised')).toBeVisible();
   await getButton(phone, 'Back').click();
@@ -97,7 +96,7 @@ test('edits, withdrawals and deletions reach the patient live', async ({ openPho
   await openSelfManagement(phone, 'Guides');
   await getButton(phone, /^Swelling/).click();
   await getButton(tablet, 'Back').click();
-  await getButton(tablet, 'Remove Sleep').click();
+  await getButton(tablet, /Remove Sleep/).click();
   await getButton(tablet.getByRole('dialog'), 'Remove').click();
   await getButton(tablet, /^Swelling/).click();
   await getButton(tablet, 'Edit').click();
@@ -178,7 +177,7 @@ test("a goal's offline entry and its correction reach the clinician as one entry
   await callFake(phone, 'network', 'setOffline', true);
   for (const total of ['3200', '10,250']) {
     await getButton(phone, /^Daily steps/).click();
-    await getField(phone, 'Total for the day').fill(total);
+    await getField(phone, /Total for the day/).fill(total);
     await getButton(phone, 'Save').click();
   }
   await expect(getVisibleText(phone, '10,250 of 10,000 steps · Target met · Waiting to send')).toBeVisible();
@@ -202,8 +201,8 @@ test('a patient creates, counts, ends and restarts their own goal', async ({ ope
   await getVisibleText(phone, 'Target met').waitFor();
   await getButton(phone, 'Record progress: Drink water').click();
   await phone.getByRole('radio', { name: 'Yesterday' }).click();
-  await expect(getField(phone, 'Total for the day')).toHaveValue('');
-  await getField(phone, 'Total for the day').fill('2');
+  await expect(getField(phone, /Total for the day/)).toHaveValue('');
+  await getField(phone, /Total for the day/).fill('2');
   await getButton(phone, 'Save').click();
   await getButton(phone, 'History: Drink water').click();
   await getButton(phone, 'End goal').click();
@@ -228,8 +227,8 @@ test('an offline diary entry reaches the clinician, and so do its edit and delet
   await getButton(phone, 'Add an entry').click();
   await expect(getVisibleText(phone, 'not read straight away')).toBeVisible();
   await phone.getByRole('checkbox', { name: 'Swelling' }).click();
-  await getField(phone, 'Other symptoms').fill('Itching');
-  await getField(phone, 'Notes').fill('Worse after lunch');
+  await getField(phone, /Other symptoms/).fill('Itching');
+  await getField(phone, /Notes/).fill('Worse after lunch');
   await getButton(phone, 'Save entry').click();
   await expect(phone.getByText('Choose a number from 0 to 10')).toBeInViewport();
   await phone.getByRole('radio', { exact: true, name: '0' }).click();
@@ -246,7 +245,7 @@ test('an offline diary entry reaches the clinician, and so do its edit and delet
   await expect(getVisibleText(tablet, 'Swelling, Itching')).toBeVisible();
 
   await getButton(phone, /Swelling/).click();
-  await getField(phone, 'Notes').fill('Not mine');
+  await getField(phone, /Notes/).fill('Not mine');
   await getButton(phone, 'Delete entry').click();
   await getButton(phone.getByRole('dialog'), 'Delete entry').click();
   await expect(getVisibleText(phone, 'No diary entries yet')).toBeVisible();
@@ -265,12 +264,12 @@ test('refused goal and diary entries are corrected from "Not sent"', async ({ op
     route.continue({ postData: { ...route.request().postDataJSON(), unknownField: true } }),
   );
   await getButton(phone, /^Daily steps/).click();
-  await getField(phone, 'Total for the day').fill('1200');
+  await getField(phone, /Total for the day/).fill('1200');
   await getButton(phone, 'Save').click();
   await openSelfManagement(phone, 'Diary');
   await getButton(phone, 'Add an entry').click();
   await phone.getByRole('radio', { name: '4' }).click();
-  await getField(phone, 'Notes').fill('Stiff this morning');
+  await getField(phone, /Notes/).fill('Stiff this morning');
   await getButton(phone, 'Save entry').click();
   await getButton(phone, 'Back').click();
   await getButton(phone, /^Not sent/).click();

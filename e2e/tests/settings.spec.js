@@ -2,8 +2,9 @@ import { listResetCodes, NEW_PASSWORD, postSignIn } from '../../server/test/supp
 import { createBookedPatient } from '../../server/test/support/appointments.js';
 import { createMonitoredPatient, listReadings } from '../../server/test/support/monitoring.js';
 import { callFake, expect, getVisibleText, signIn, test } from '../support/fixtures.js';
-import { getButton, saveReading } from '../support/monitoring.js';
-import { confirmSignOut, getField, leaveAndReturn, openSettings } from '../support/settings.js';
+import { getButton, getField } from '../support/locators.js';
+import { saveReading } from '../support/monitoring.js';
+import { confirmSignOut, leaveAndReturn, openSettings } from '../support/settings.js';
 
 test('a patient edits their name and phone, but not their date of birth', async ({ openPhone, server }) => {
   const { patient } = await server.createCareGroup();
