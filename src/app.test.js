@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fillField, findText, pressControl, renderSignedInApp, setUpTimerCleanup } from '../dev/testing/render-app';
+import { fillField, findText, pressControl, renderSignedInApp, unrefTimers } from '../dev/testing/render-app';
 import { setUpFakeServer } from '../dev/testing/set-up-fake-server';
 
 const server = setUpFakeServer();
 
-setUpTimerCleanup();
+unrefTimers();
 
 async function openWeightForm() {
   const patient = server.addUser();

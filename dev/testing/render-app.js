@@ -1,4 +1,4 @@
-import { cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../src/app';
 import { createFakePhone } from './fake-phone';
@@ -21,20 +21,11 @@ export function findAllText(text) {
   return screen.findAllByText(text, {}, WAIT_OPTIONS);
 }
 
-/** Clears each test's timers, such as the query cache's 60 s expiry, which would keep the Jest process alive. */
-export function setUpTimerCleanup() {
+/** Stops the calling file's timers, such as the query cache's 60 s expiry, from keeping the Jest process alive. */
+export function unrefTimers() {
   const realSetTimeout = setTimeout;
-  const timers = [];
 
-  // Not a Jest spy, which Testing Library would take for fake timers.
-  beforeEach(() => {
-    globalThis.setTimeout = (...parameters) => timers[timers.push(realSetTimeout(...parameters)) - 1];
-  });
-  afterEach(async () => {
-    await cleanup();
-    globalThis.setTimeout = realSetTimeout;
-    timers.splice(0).forEach(clearTimeout);
-  });
+  globalThis.setTimeout = (...parameters) => realSetTimeout(...parameters).unref();
 }
 
 /** Renders the whole app with React Native's own components, not the web port, and signs `user` in. */

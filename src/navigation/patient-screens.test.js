@@ -2,7 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 import { createRef } from 'react';
 
 import { addPatientWithRecords } from '../../dev/testing/patient-record';
-import { findAllText, renderSignedInApp, setUpTimerCleanup } from '../../dev/testing/render-app';
+import { findAllText, renderSignedInApp, unrefTimers } from '../../dev/testing/render-app';
 import { setUpFakeServer } from '../../dev/testing/set-up-fake-server';
 import { PATIENT_SCREENS, PATIENT_TABS } from './patient-navigator';
 import { openTab, ROUTES } from './routes';
@@ -58,7 +58,7 @@ const SCREEN_CASES = {
 const server = setUpFakeServer();
 const routeNames = [...PATIENT_TABS, ...PATIENT_SCREENS].map(({ name }) => name).filter((name) => name !== ROUTES.tabs);
 
-setUpTimerCleanup();
+unrefTimers();
 afterEach(() => jest.restoreAllMocks());
 
 async function openScreen(name, params) {
