@@ -3,6 +3,14 @@ const path = require('node:path');
 
 const babelConfig = require('./babel.config');
 
+// Metro's dev server calls this when it serves a bundle, and Node 20 lacks it.
+Promise.withResolvers ??= () => {
+  const resolvers = {};
+
+  resolvers.promise = new Promise((resolve, reject) => Object.assign(resolvers, { reject, resolve }));
+  return resolvers;
+};
+
 const BLOCKED_DIRECTORIES = ['android', 'build', 'coverage', 'e2e', 'ios', 'server', 'test-results'];
 
 const escapeRegExp = (text) => text.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&');
