@@ -44,11 +44,15 @@ export function SegmentedControl({ fitsContent = false, label, style, ...props }
 
 /** Underlined tabs for the sections of a clinician screen. They wrap, or scroll where a second row would not fit. */
 export function TabStrip({ label, ...props }) {
-  const { isPhoneWidth, isShort } = useLayout();
+  const { isPhoneWidth, isShort, isWide } = useLayout();
   const scrollViewRef = useRef(null);
   const isScrollable = isPhoneWidth || isShort;
   const tabList = (
-    <View aria-label={label} role="tablist" style={[styles.tabs, !isScrollable && styles.wrappedTabs]}>
+    <View
+      aria-label={label}
+      role="tablist"
+      style={[styles.tabs, isWide && styles.wideTabs, !isScrollable && styles.wrappedTabs]}
+    >
       <Tabs
         selectedStyle={styles.selectedTab}
         style={styles.tab}
@@ -99,6 +103,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.sm,
   },
-  tabs: { flexDirection: 'row', gap: spacing.sm },
-  wrappedTabs: { flexWrap: 'wrap', rowGap: 0 },
+  tabs: { flexDirection: 'row' },
+  wideTabs: { columnGap: spacing.sm },
+  wrappedTabs: { flexWrap: 'wrap' },
 });

@@ -2,6 +2,7 @@ import { Button, Row } from '..';
 import { useFileActions } from '../../hooks/use-file-actions';
 import { useLayout } from '../../hooks/use-layout';
 import { t } from '../../i18n';
+import { spacing } from '../../theme';
 
 const MIN_BUTTON_WIDTH = 140;
 
@@ -10,7 +11,7 @@ export function FileActions({ loadFile }) {
   const { fontScale, isClinician } = useLayout();
   const { canShare, download, isDownloading, isSharing, share } = useFileActions(loadFile);
   const buttonProps = {
-    style: isClinician ? null : { flexBasis: MIN_BUTTON_WIDTH * fontScale, flexGrow: 1 },
+    style: isClinician ? null : { flexBasis: MIN_BUTTON_WIDTH * fontScale, flexGrow: 1, paddingHorizontal: spacing.sm },
     variant: 'secondary',
   };
 
