@@ -10,17 +10,18 @@ export function createNetwork(apiBaseUrl) {
   return {
     createSocket: (url) => new WebSocket(url),
     fetch: (url, options) => fetch(url, options),
-    /** Calls `listener(isConnected)` when the device goes offline, or online on another kind of network. */
+    /** Calls `listener(isConnected)` when the device goes offline or online, or changes its network type. */
     subscribe(listener) {
-      let previousType;
+      let previousState;
 
       return NetInfo.addEventListener(({ isConnected, type }) => {
-        const isFirstConnectedReport = previousType === undefined && isConnected;
+        const isFirstConnectedReport = previousState === undefined && isConnected;
+        const isUnchanged = isConnected === previousState?.isConnected && type === previousState.type;
 
-        if (isConnected === null || type === previousType) {
+        if (isConnected === null || isUnchanged) {
           return;
         }
-        previousType = type;
+        previousState = { isConnected, type };
         if (!isFirstConnectedReport) {
           listener(isConnected);
         }
